@@ -1,0 +1,51 @@
+/** The vector that a rematch moves toward, for each mood axis. */
+export const MOOD_VIBES = {
+  warmth: {
+    warmth: 1,
+    brightness: 0.2,
+    saturation: 0.55,
+    calm: 0.5,
+    energy: 0.1,
+    elegance: 0.3,
+  },
+  brightness: {
+    warmth: 0.2,
+    brightness: 1,
+    saturation: 0.25,
+    calm: 0.4,
+    energy: 0.5,
+    elegance: 0.3,
+  },
+  saturation: {
+    warmth: 0.5,
+    brightness: 0.45,
+    saturation: 1,
+    calm: 0.1,
+    energy: 0.5,
+    elegance: 0.25,
+  },
+  calm: {
+    warmth: 0.25,
+    brightness: 0.5,
+    saturation: 0.1,
+    calm: 1,
+    energy: 0.1,
+    elegance: 0.4,
+  },
+  energy: {
+    warmth: 0.2,
+    brightness: 0.55,
+    saturation: 0.45,
+    calm: 0.1,
+    energy: 1,
+    elegance: 0.2,
+  },
+  elegance: {
+    warmth: 0.35,
+    brightness: 0.2,
+    saturation: 0.3,
+    calm: 0.4,
+    energy: 0.15,
+    elegance: 1,
+  },
+};

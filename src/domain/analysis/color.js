@@ -1,0 +1,40 @@
+import {convertRgbToLab65, formatHex, parseHex} from 'culori';
+
+const WARMEST_HUE_RADIANS = (50 * Math.PI) / 180;
+
+/** Converts sRGB channels from 0 to 255 to CIELAB `{l, a, b}`. */
+export function convertRgbToLab(red, green, blue) {
+  return convertRgbToLab65({r: red / 255, g: green / 255, b: blue / 255});
+}
+
+export function convertHexToLab(hex) {
+  return convertRgbToLab65(parseHex(hex));
+}
+
+export function convertLabToHex({l, a, b}) {
+  return formatHex({mode: 'lab65', l, a, b}).toUpperCase();
+}
+
+export function getChroma({a, b}) {
+  return Math.sqrt(a * a + b * b);
+}
+
+export function getSquaredDistance(first, second) {
+  const l = first.l - second.l;
+  const a = first.a - second.a;
+  const b = first.b - second.b;
+  return l * l + a * a + b * b;
+}
+
+/** The warm-cool scale of Ou et al. 2004: about -2 to 2, and -0.5 for any gray. */
+export function computeHeat(color) {
+  const hue = Math.atan2(color.b, color.a);
+  return (
+    -0.5 + 0.02 * getChroma(color) ** 1.07 * Math.cos(hue - WARMEST_HUE_RADIANS)
+  );
+}
+
+/** The active-passive scale of Ou et al. 2004: -2.1 for taupe, about 3 for pure red. */
+export function computeActivity({l, a, b}) {
+  return -2.1 + 0.06 * Math.hypot(l - 50, a - 3, (b - 17) / 1.4);
+}

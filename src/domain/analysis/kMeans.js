@@ -1,0 +1,112 @@
+import {getSquaredDistance} from './color';
+
+const RESTART_COUNT = 8;
+// Every restart gets a few iterations, and only the best one is refined.
+const TRIAL_ITERATION_COUNT = 2;
+const FINAL_ITERATION_COUNT = 8;
+const RANDOM_SEED = 20040;
+
+/** The Park-Miller generator; Math.random cannot be seeded. */
+function createRandom(seed) {
+  const modulus = 2147483647;
+  let state = seed;
+  return () => {
+    state = (state * 48271) % modulus;
+    return state / modulus;
+  };
+}
+
+function sampleIndex(weights, getRandom) {
+  let remainder = getRandom() * weights.reduce((sum, weight) => sum + weight);
+  let index = 0;
+  while (index < weights.length - 1 && remainder >= weights[index]) {
+    remainder -= weights[index];
+    index++;
+  }
+  return index;
+}
+
+/** k-means++: a point's chance grows with its distance from the centroids so far. */
+function seedCentroids(points, clusterCount, getRandom) {
+  const weights = points.map(point => point.weight);
+  const centroids = [points[sampleIndex(weights, getRandom)]];
+  let costs = points.map(() => Infinity);
+  while (centroids.length < clusterCount) {
+    const newest = centroids[centroids.length - 1];
+    costs = costs.map((cost, index) =>
+      Math.min(
+        cost,
+        weights[index] * getSquaredDistance(points[index], newest),
+      ),
+    );
+    centroids.push(points[sampleIndex(costs, getRandom)]);
+  }
+  return centroids;
+}
+
+export function findNearestIndex(color, candidates) {
+  let nearestIndex = 0;
+  let nearestDistance = Infinity;
+  for (let index = 0; index < candidates.length; index++) {
+    const distance = getSquaredDistance(color, candidates[index]);
+    if (distance < nearestDistance) {
+      nearestIndex = index;
+      nearestDistance = distance;
+    }
+  }
+  return nearestIndex;
+}
+
+function updateCentroids(points, centroids) {
+  const clusterSums = centroids.map(() => ({l: 0, a: 0, b: 0, weight: 0}));
+  for (const point of points) {
+    const sums = clusterSums[findNearestIndex(point, centroids)];
+    const {weight} = point;
+    sums.l += weight * point.l;
+    sums.a += weight * point.a;
+    sums.b += weight * point.b;
+    sums.weight += weight;
+  }
+  return clusterSums
+    .filter(({weight}) => weight > 0)
+    .map(({l, a, b, weight}) => ({
+      l: l / weight,
+      a: a / weight,
+      b: b / weight,
+      weight,
+    }));
+}
+
+function refineCentroids(points, initialCentroids, iterationCount) {
+  let centroids = initialCentroids;
+  for (let iteration = 0; iteration < iterationCount; iteration++) {
+    centroids = updateCentroids(points, centroids);
+  }
+  return centroids;
+}
+
+/** The squared error is a constant minus this sum, so it needs no pass over the points. */
+function computeExplainedSquares(centroids) {
+  return centroids.reduce(
+    (sum, {l, a, b, weight}) => sum + weight * (l * l + a * a + b * b),
+    0,
+  );
+}
+
+/** Deterministic weighted k-means over `{l, a, b, weight}`. Returns at most `clusterCount` centroids. */
+export function findCentroids(points, clusterCount) {
+  if (points.length <= clusterCount) {
+    return points;
+  }
+  const getRandom = createRandom(RANDOM_SEED);
+  const trials = Array.from({length: RESTART_COUNT}, () =>
+    refineCentroids(
+      points,
+      seedCentroids(points, clusterCount, getRandom),
+      TRIAL_ITERATION_COUNT,
+    ),
+  );
+  const scores = trials.map(computeExplainedSquares);
+  const bestTrial = trials[scores.indexOf(Math.max(...scores))];
+  return refineCentroids(points, bestTrial, FINAL_ITERATION_COUNT);
+}

@@ -1,0 +1,114 @@
+import {AXIS_WORDS, REASON_TEMPLATES} from '../../data/reasonPhrases';
+import {computeHeat, convertHexToLab, getChroma} from '../analysis/color';
+import {getColorName} from '../analysis/colorNames';
+import {getTemperature} from '../analysis/mood';
+import {sortAxes} from '../analysis/vibeVector';
+import {computeSwatchSimilarities, createSwatches} from './colorOverlap';
+import {capitalizeSentence} from './text';
+
+// Below either value a reason admits that the match is loose.
+const MIN_SHARED_VALUE = 0.3;
+const MIN_COLOR_SIMILARITY = 0.4;
+// The limits within which a color can itself be called bright, vivid or calm.
+const MIN_BRIGHT_LIGHTNESS = 60;
+const MIN_VIVID_CHROMA = 25;
+const MAX_CALM_CHROMA = 50;
+
+const COLOR_PREDICATES = {
+  warmth: color => getTemperature(computeHeat(color)) === 'Warm',
+  brightness: color => color.l >= MIN_BRIGHT_LIGHTNESS,
+  saturation: color => getChroma(color) >= MIN_VIVID_CHROMA,
+  calm: color => getChroma(color) <= MAX_CALM_CHROMA,
+  energy: color => getChroma(color) >= MIN_VIVID_CHROMA,
+  elegance: () => true,
+};
+
+const WORD_COUNT = AXIS_WORDS.warmth.adjectives.length;
+
+function findMatchedSwatch(swatches, colorAffinity) {
+  const similarities = computeSwatchSimilarities(swatches, colorAffinity);
+  // Squaring prefers a close color to one that is only large.
+  const scores = similarities.map(
+    (similarity, index) => similarity ** 2 * swatches[index].weight,
+  );
+  const bestIndex = scores.indexOf(Math.max(...scores));
+  return {swatch: swatches[bestIndex], similarity: similarities[bestIndex]};
+}
+
+/** Returns what a photo and a fragrance share, and the templates that are true of it. */
+function findSharedTraits(features, swatches, {vibeVector, colorAffinity}) {
+  const getSharedValue = axis => Math.min(features[axis], vibeVector[axis]);
+  const axes = sortAxes(getSharedValue).slice(0, 2);
+  const {swatch, similarity} = findMatchedSwatch(swatches, colorAffinity);
+
+  let templates = REASON_TEMPLATES.shared;
+  if (
+    getSharedValue(axes[1]) < MIN_SHARED_VALUE ||
+    similarity < MIN_COLOR_SIMILARITY
+  ) {
+    templates = REASON_TEMPLATES.loose;
+  } else if (axes.every(axis => COLOR_PREDICATES[axis](swatch.color))) {
+    templates = REASON_TEMPLATES.simile;
+  }
+  return {axes, colorName: swatch.name, templates};
+}
+
+function countVariants(templates) {
+  return templates.length * WORD_COUNT * WORD_COUNT * 2;
+}
+
+/** Reads `variantIndex` as mixed-radix digits: template, first word, second word, word order. */
+function formatReason({axes, colorName, templates}, variantIndex) {
+  const templateIndex = variantIndex % templates.length;
+  const wordingIndex = Math.floor(variantIndex / templates.length);
+  const getDigit = position =>
+    Math.floor(wordingIndex / WORD_COUNT ** position);
+  const joinWords = partOfSpeech => {
+    // Adding templateIndex gives adjacent cards different words.
+    const words = axes.map(
+      (axis, position) =>
+        AXIS_WORDS[axis][partOfSpeech][
+          (getDigit(position) + templateIndex) % WORD_COUNT
+        ],
+    );
+    return (getDigit(2) % 2 === 0 ? words : words.reverse()).join(' and ');
+  };
+  return capitalizeSentence(
+    templates[templateIndex]
+      .replace('{adjectives}', joinWords('adjectives'))
+      .replace('{nouns}', joinWords('nouns'))
+      .replace('{color}', colorName),
+  );
+}
+
+function findUnusedReason(traits, firstVariantIndex, usedReasons) {
+  const variantCount = countVariants(traits.templates);
+  for (let offset = 0; offset < variantCount; offset++) {
+    const reason = formatReason(traits, firstVariantIndex + offset);
+    if (!usedReasons.has(reason)) {
+      return reason;
+    }
+  }
+  throw new Error(`all ${variantCount} reason variants are in use`);
+}
+
+/**
+ * Returns `{reason, axes}` for each fragrance: its two strongest shared axes,
+ * and a sentence that names them and one palette color. No sentence repeats.
+ */
+export function explainMatches(analysis, fragrances) {
+  const swatches = createSwatches(analysis).map(swatch => ({
+    ...swatch,
+    color: convertHexToLab(swatch.hex),
+    name: getColorName(swatch.hex),
+  }));
+  // Seeded by the palette, so that successive scans open with different wording.
+  const seed = parseInt(analysis.paletteHex[0].slice(1), 16) % WORD_COUNT ** 3;
+  const usedReasons = new Set();
+  return fragrances.map((fragrance, index) => {
+    const traits = findSharedTraits(analysis.features, swatches, fragrance);
+    const reason = findUnusedReason(traits, seed + index, usedReasons);
+    usedReasons.add(reason);
+    return {reason, axes: traits.axes};
+  });
+}

@@ -1,0 +1,3 @@
+export function capitalizeSentence(sentence) {
+  return sentence.charAt(0).toUpperCase() + sentence.slice(1);
+}
