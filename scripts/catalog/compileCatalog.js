@@ -1,0 +1,62 @@
+import {MARKETS} from '../../src/data/shops';
+import {createShopLink} from '../../src/domain/shopLinks';
+import {tokenizeText} from '../../src/domain/tokenizeText';
+import {
+  deriveColorAffinity,
+  deriveVibeVector,
+  rescaleVectors,
+  weighNoteGroups,
+} from './deriveProfile';
+import {validateSources} from './validateSources';
+
+// Compares code units, so that the output does not depend on the machine's locale.
+function sortByKey(items, getKey) {
+  return [...items].sort((first, second) =>
+    getKey(first) < getKey(second) ? -1 : 1,
+  );
+}
+
+function compileFragrances({records, noteGroups, shopIdsByHouse}) {
+  const groupsByNoteName = new Map(
+    noteGroups.flatMap(group => group.notes.map(note => [note.name, group])),
+  );
+  const weightedGroups = records.map(record =>
+    weighNoteGroups(record, groupsByNoteName),
+  );
+  const vibeVectors = rescaleVectors(
+    records.map((record, index) =>
+      deriveVibeVector(record, weightedGroups[index]),
+    ),
+  );
+  const fragrances = records.map((record, index) => ({
+    ...record,
+    currency: MARKETS[record.region].currency,
+    shopLinks: shopIdsByHouse[record.house].map(shopId =>
+      createShopLink(record, shopId),
+    ),
+    vibeVector: vibeVectors[index],
+    colorAffinity: deriveColorAffinity(record, weightedGroups[index]),
+  }));
+  return sortByKey(fragrances, fragrance => fragrance.id);
+}
+
+function compileLexicon({noteGroups}) {
+  const notes = noteGroups.flatMap(group =>
+    group.notes.map(note => ({...note, group: group.id})),
+  );
+  return {
+    groups: Object.fromEntries(
+      noteGroups.map(({id, family, vibe}) => [id, {family, vibe}]),
+    ),
+    notes: sortByKey(notes, note => tokenizeText(note.name).join(' ')),
+  };
+}
+
+/** Returns the contents of fragrances.json and notes.json. Throws if `sources` is invalid. */
+export function compileCatalog(sources) {
+  validateSources(sources);
+  return {
+    fragrances: compileFragrances(sources),
+    lexicon: compileLexicon(sources),
+  };
+}

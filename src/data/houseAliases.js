@@ -1,0 +1,12 @@
+/** Other names by which people search for a house. */
+export const HOUSE_ALIASES = {
+  'Calvin Klein': 'CK',
+  'Dolce&Gabbana': 'D&G',
+  'Jean Paul Gaultier': 'JPG',
+  'Kilian Paris': 'By Kilian',
+  'Maison Francis Kurkdjian': 'MFK',
+  'Maison Margiela': 'Replica',
+  Mugler: 'Thierry Mugler',
+  Rabanne: 'Paco Rabanne',
+  'Yves Saint Laurent': 'YSL',
+};

@@ -1,0 +1,39 @@
+import {getNote} from '../data/notes';
+import {isWithinPriceTier} from './price';
+
+/** An empty `regions` list allows every region. */
+export const DEFAULT_PREFERENCES = {
+  priceTier: null,
+  regions: [],
+  avoidedNotes: [],
+};
+
+/** A scan stores five matches, so preferences must leave at least that many. */
+export const MIN_CANDIDATE_COUNT = 5;
+
+export function hasActivePreferences({priceTier, regions, avoidedNotes}) {
+  return priceTier !== null || regions.length > 0 || avoidedNotes.length > 0;
+}
+
+// The lexicon decides what is a variant, because names mislead: "Suede" is a
+// leather, and "Lily of the valley" is not a lily.
+function hasAvoidedNote({topNotes, heartNotes, baseNotes}, avoidedNotes) {
+  return [...topNotes, ...heartNotes, ...baseNotes].some(
+    noteName =>
+      avoidedNotes.includes(noteName) ||
+      avoidedNotes.includes(getNote(noteName).variantOf),
+  );
+}
+
+/** Returns the fragrances that break no preference, in order. An avoided note also excludes its variants. */
+export function filterByPreferences(
+  fragrances,
+  {priceTier, regions, avoidedNotes},
+) {
+  return fragrances.filter(
+    fragrance =>
+      isWithinPriceTier(fragrance, priceTier) &&
+      (regions.length === 0 || regions.includes(fragrance.region)) &&
+      (avoidedNotes.length === 0 || !hasAvoidedNote(fragrance, avoidedNotes)),
+  );
+}
