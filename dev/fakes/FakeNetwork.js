@@ -1,0 +1,7 @@
+export class FakeNetwork {
+  isConnected = true;
+
+  async isOffline() {
+    return !this.isConnected;
+  }
+}

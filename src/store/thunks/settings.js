@@ -1,0 +1,72 @@
+import {FRAGRANCES} from '../../data/catalog';
+import {
+  filterByPreferences,
+  MIN_CANDIDATE_COUNT,
+} from '../../domain/preferences';
+import {computeArchetype} from '../../domain/quiz';
+import {
+  preferencesChanged,
+  progressReset,
+  quizCompleted,
+  reminderChanged,
+} from '../events';
+import {ignoreError} from '../promises';
+import {selectReminder} from '../selectors/user';
+import {notificationPermissionChecked} from '../slices/session';
+import {showToast} from '../slices/toast';
+import {syncClock} from './clock';
+import {deleteOrphanedThumbnails, deleteTemporaryFiles} from './files';
+
+const REMINDER_FAILURE_MESSAGE =
+  "Couldn't turn on the reminder. Please try again.";
+
+export const completeQuiz = quizAnswers =>
+  quizCompleted({archetype: computeArchetype(quizAnswers), quizAnswers});
+
+export const setReminderTime = time => reminderChanged({time});
+
+/** Enabling asks for the notification permission, and has no effect if it is denied. */
+export function setReminderEnabled(isEnabled) {
+  return async (dispatch, getState, {services: {notifier}}) => {
+    if (!isEnabled) {
+      dispatch(reminderChanged({isEnabled}));
+      return;
+    }
+    try {
+      const isGranted = await notifier.requestPermission();
+      dispatch(notificationPermissionChecked(isGranted));
+      dispatch(reminderChanged({isEnabled: isGranted}));
+    } catch {
+      dispatch(showToast(REMINDER_FAILURE_MESSAGE));
+    }
+  };
+}
+
+/** Detects a permission that was changed in the system settings. */
+export function checkNotificationPermission() {
+  return (dispatch, getState, {services: {notifier}}) => {
+    const {isEnabled, isPermissionDenied} = selectReminder(getState());
+    if (isEnabled || isPermissionDenied) {
+      notifier
+        .hasPermission()
+        .then(isGranted => dispatch(notificationPermissionChecked(isGranted)))
+        .catch(ignoreError);
+    }
+  };
+}
+
+/** Has no effect if `preferences` leave fewer than MIN_CANDIDATE_COUNT fragrances. */
+export const setPreferences = preferences => dispatch => {
+  const candidates = filterByPreferences(FRAGRANCES, preferences);
+  if (candidates.length >= MIN_CANDIDATE_COUNT) {
+    dispatch(preferencesChanged(preferences));
+  }
+};
+
+/** Keeps Pro, the spent matches and the settings. */
+export const resetProgress = () => dispatch => {
+  dispatch(progressReset());
+  dispatch(syncClock());
+  dispatch(deleteOrphanedThumbnails());
+  dispatch(deleteTemporaryFiles());
+};
