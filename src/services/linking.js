@@ -1,0 +1,16 @@
+import {Linking} from 'react-native';
+
+export function createLinking() {
+  return {
+    openUrl: url => Linking.openURL(url),
+    openSettings: () => Linking.openSettings(),
+    getInitialUrl: () => Linking.getInitialURL(),
+
+    subscribeToUrls(listener) {
+      const subscription = Linking.addEventListener('url', ({url}) =>
+        listener(url),
+      );
+      return () => subscription.remove();
+    },
+  };
+}
