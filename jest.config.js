@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@reduxjs',
   'immer',
+  'plist',
   'react-redux',
   'uuid',
 ];
