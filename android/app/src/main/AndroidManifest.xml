@@ -19,6 +19,7 @@
     <!-- Added by NetInfo, which needs it only for Wi-Fi details. -->
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
 
+    <!-- allowBackup does not govern device transfer, which always skips no_backup/ and its thumbnails. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -48,6 +49,41 @@
                 <data android:scheme="tincture" />
             </intent-filter>
         </activity>
+
+        <receiver
+            android:name=".widgets.DailyScentWidgetProvider"
+            android:exported="false"
+            android:label="@string/widget_daily_scent_name">
+            <intent-filter>
+                <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+            </intent-filter>
+            <meta-data
+                android:name="android.appwidget.provider"
+                android:resource="@xml/widget_daily_scent_info" />
+        </receiver>
+
+        <receiver
+            android:name=".widgets.StreakWidgetProvider"
+            android:exported="false"
+            android:label="@string/widget_streak_name">
+            <intent-filter>
+                <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+            </intent-filter>
+            <meta-data
+                android:name="android.appwidget.provider"
+                android:resource="@xml/widget_streak_info" />
+        </receiver>
+
+        <receiver
+            android:name=".widgets.WidgetRefreshReceiver"
+            android:exported="false">
+            <intent-filter>
+                <action android:name="android.intent.action.BOOT_COMPLETED" />
+                <action android:name="android.intent.action.MY_PACKAGE_REPLACED" />
+                <action android:name="android.intent.action.TIME_SET" />
+                <action android:name="android.intent.action.TIMEZONE_CHANGED" />
+            </intent-filter>
+        </receiver>
 
         <!-- Makes Google Play services install the photo picker backport on older Android versions. -->
         <service
