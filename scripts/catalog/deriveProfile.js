@@ -71,12 +71,14 @@ export function rescaleVectors(vectors) {
   );
 }
 
-/** The first color tints the bottle. It comes from the heaviest note group of the main family. */
+/**
+ * The first color tints the bottle. It comes from the heaviest note group of the main family, or
+ * from the family itself when the published notes name none, as in an aquatic without a sea note.
+ */
 export function deriveColorAffinity({families}, noteGroups) {
-  const signatureGroup =
-    noteGroups.find(group => group.family === families[0]) ?? noteGroups[0];
+  const signatureGroup = noteGroups.find(group => group.family === families[0]);
   const colorsBySource = {
-    signatureGroup: signatureGroup.colors,
+    signatureGroup: (signatureGroup ?? FAMILY_PROFILES[families[0]]).colors,
     supportingGroup:
       noteGroups.find(group => group !== signatureGroup)?.colors ?? [],
     mainFamily: FAMILY_PROFILES[families[0]].colors,

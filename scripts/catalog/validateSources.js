@@ -48,10 +48,7 @@ function createRecordSchema(noteNames, houses) {
     );
 }
 
-function createNoteGroupSchema(notes) {
-  const parentNames = notes
-    .filter(note => !note.variantOf)
-    .map(note => note.name);
+function createNoteGroupSchema(noteNames) {
   return z.strictObject({
     id: z.string().min(1),
     family: z.enum(FAMILIES),
@@ -63,8 +60,8 @@ function createNoteGroupSchema(notes) {
         name: z.string().min(1),
         description: z.string().endsWith('.'),
         variantOf: createReferenceSchema(
-          parentNames,
-          'catalog/lexicon, or is itself a variant',
+          noteNames,
+          'catalog/lexicon',
         ).optional(),
       }),
     ),
@@ -85,6 +82,20 @@ function findDuplicateErrors(fieldName, values) {
     .map(value => `Duplicate ${fieldName}: ${value}`);
 }
 
+// A chain of variants that is longer than the lexicon has a cycle.
+function findVariantCycleErrors(notes) {
+  const parentNames = new Map(notes.map(note => [note.name, note.variantOf]));
+  return notes
+    .filter(({name}) => {
+      let ancestorName = name;
+      for (let depth = 0; ancestorName && depth < notes.length; depth++) {
+        ancestorName = parentNames.get(ancestorName);
+      }
+      return ancestorName !== undefined;
+    })
+    .map(({name}) => `${name}: variantOf forms a cycle`);
+}
+
 /** Throws one error that lists every invalid record and note group. */
 export function validateSources({records, noteGroups, shopIdsByHouse}) {
   const notes = noteGroups.flatMap(group => group.notes);
@@ -103,7 +114,7 @@ export function validateSources({records, noteGroups, shopIdsByHouse}) {
       records,
       createRecordSchema(noteNames, Object.keys(shopIdsByHouse)),
     ),
-    ...findSchemaErrors(noteGroups, createNoteGroupSchema(notes)),
+    ...findSchemaErrors(noteGroups, createNoteGroupSchema(noteNames)),
     ...findSchemaErrors(houses, houseSchema),
     ...findDuplicateErrors(
       'id',
@@ -117,6 +128,7 @@ export function validateSources({records, noteGroups, shopIdsByHouse}) {
       'note group',
       noteGroups.map(group => group.id),
     ),
+    ...findVariantCycleErrors(notes),
     ...findDuplicateErrors('note', noteNames),
   ];
   if (errors.length > 0) {

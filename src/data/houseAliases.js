@@ -1,9 +1,9 @@
 /** Other names by which people search for a house. */
 export const HOUSE_ALIASES = {
+  'By Kilian': 'Kilian Paris',
   'Calvin Klein': 'CK',
   'Dolce&Gabbana': 'D&G',
   'Jean Paul Gaultier': 'JPG',
-  'Kilian Paris': 'By Kilian',
   'Maison Francis Kurkdjian': 'MFK',
   'Maison Margiela': 'Replica',
   Mugler: 'Thierry Mugler',

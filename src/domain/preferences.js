@@ -1,4 +1,4 @@
-import {getNote} from '../data/notes';
+import {getNote, NOTE_NAMES} from '../data/notes';
 import {isWithinPriceTier} from './price';
 
 /** An empty `regions` list allows every region. */
@@ -17,11 +17,17 @@ export function hasActivePreferences({priceTier, regions, avoidedNotes}) {
 
 // The lexicon decides what is a variant, because names mislead: "Suede" is a
 // leather, and "Lily of the valley" is not a lily.
-function hasAvoidedNote({topNotes, heartNotes, baseNotes}, avoidedNotes) {
-  return [...topNotes, ...heartNotes, ...baseNotes].some(
-    noteName =>
-      avoidedNotes.includes(noteName) ||
-      avoidedNotes.includes(getNote(noteName).variantOf),
+function isAvoidedNote(noteName, avoidedNotes) {
+  const {variantOf} = getNote(noteName);
+  return (
+    avoidedNotes.includes(noteName) ||
+    (variantOf !== undefined && isAvoidedNote(variantOf, avoidedNotes))
+  );
+}
+
+function hasAnyNote({topNotes, heartNotes, baseNotes}, noteNames) {
+  return [topNotes, heartNotes, baseNotes].some(tier =>
+    tier.some(noteName => noteNames.has(noteName)),
   );
 }
 
@@ -30,10 +36,13 @@ export function filterByPreferences(
   fragrances,
   {priceTier, regions, avoidedNotes},
 ) {
+  const excludedNotes = new Set(
+    NOTE_NAMES.filter(noteName => isAvoidedNote(noteName, avoidedNotes)),
+  );
   return fragrances.filter(
     fragrance =>
       isWithinPriceTier(fragrance, priceTier) &&
       (regions.length === 0 || regions.includes(fragrance.region)) &&
-      (avoidedNotes.length === 0 || !hasAvoidedNote(fragrance, avoidedNotes)),
+      !hasAnyNote(fragrance, excludedNotes),
   );
 }
