@@ -1,0 +1,96 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {useStartScan} from '../hooks/useStartScan';
+import {claimQuest} from '../store';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {IconCircle} from './IconCircle';
+import {ProgressBar} from './ProgressBar';
+import {Touchable} from './Touchable';
+
+function QuestSummary({quest}) {
+  const isClaimed = quest.state === 'claimed';
+
+  return (
+    <View style={styles.summary}>
+      <IconCircle name={isClaimed ? 'check' : quest.icon} />
+      <View style={styles.progress}>
+        <AppText
+          variant="captionStrong"
+          color={isClaimed ? 'textMuted' : 'text'}>
+          {quest.title}
+        </AppText>
+        <ProgressBar fraction={quest.progress / quest.target} />
+      </View>
+    </View>
+  );
+}
+
+export function QuestRow({quest}) {
+  const {id, title, destination, progress, target, state, xpReward} = quest;
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const startScan = useStartScan();
+
+  function openDestination() {
+    if (destination === 'Capture') {
+      startScan();
+    } else {
+      navigation.navigate(destination);
+    }
+  }
+
+  if (state === 'active') {
+    return (
+      <Touchable
+        aria-label={`Quest: ${title}, ${progress} of ${target}`}
+        style={styles.row}
+        onPress={openDestination}>
+        <QuestSummary quest={quest} />
+        <AppText variant="caption" color="textMuted">
+          {progress}/{target}
+        </AppText>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      <QuestSummary quest={quest} />
+      {state === 'completed' ? (
+        <Button
+          isCompact
+          label={`Claim ${xpReward} XP`}
+          aria-label={`Claim ${xpReward} XP for ${title}`}
+          onPress={() => dispatch(claimQuest(id))}
+        />
+      ) : (
+        <AppText variant="captionStrong" color="primary">
+          Claimed
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 10,
+    paddingHorizontal: 12,
+    paddingVertical: 9,
+  },
+  summary: {
+    flexGrow: 1,
+    flexBasis: 140,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 44,
+  },
+  progress: {flex: 1, gap: 6},
+});

@@ -1,0 +1,51 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {TOUCH_TARGET} from '../theme';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+/** A stack screen's bar. `isModal` shows Close in place of Back. */
+export function ScreenHeader({
+  title,
+  isModal = false,
+  color = 'text',
+  onBack,
+  children,
+}) {
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={isModal ? 'close' : 'chevron-left'}
+        label={isModal ? 'Close' : 'Back'}
+        color={color}
+        onPress={onBack ?? navigation.goBack}
+      />
+      <View style={styles.title}>
+        {title && (
+          <AppText
+            isCentered
+            role="heading"
+            variant="heading"
+            color={color}
+            numberOfLines={1}>
+            {title}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.trailing}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    paddingHorizontal: 8,
+  },
+  title: {flex: 1},
+  trailing: {minWidth: TOUCH_TARGET},
+});

@@ -1,0 +1,76 @@
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDispatch, useSelector} from 'react-redux';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import {dismissToast, selectToast, undoRemoval} from '../store';
+import {GUTTER, RADIUS, RAISED_SHADOW, useTheme} from '../theme';
+import {AppText} from './AppText';
+import {FadeIn} from './FadeIn';
+import {TextButton} from './TextButton';
+
+const TOAST_DURATION_MS = 4000;
+const UNDO_TOAST_DURATION_MS = 8000;
+// Clears the tab bar and the sticky buttons.
+const BOTTOM_OFFSET = 84;
+
+function Toast({toast}) {
+  const {id, message, canUndo} = toast;
+  const dispatch = useDispatch();
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => dispatch(dismissToast(id)),
+      canUndo ? UNDO_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [canUndo, dispatch, id]);
+
+  return (
+    <FadeIn
+      style={[
+        styles.position,
+        !canUndo && styles.passThrough,
+        {bottom: insets.bottom + BOTTOM_OFFSET},
+      ]}>
+      <View
+        role="alert"
+        style={[styles.toast, {backgroundColor: colors.toast}]}>
+        <AppText variant="bodyMedium" color="onHero" style={styles.message}>
+          {message}
+        </AppText>
+        {canUndo && (
+          <TextButton
+            label="Undo"
+            color="heroHighlight"
+            textVariant="bodyStrong"
+            onPress={() => dispatch(undoRemoval())}
+          />
+        )}
+      </View>
+    </FadeIn>
+  );
+}
+
+export function ToastHost() {
+  const toast = useSelector(selectToast);
+
+  return toast && <Toast key={toast.id} toast={toast} />;
+}
+
+const styles = StyleSheet.create({
+  position: {position: 'absolute', left: GUTTER, right: GUTTER},
+  passThrough: {pointerEvents: 'none'},
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    borderRadius: RADIUS.card,
+    boxShadow: RAISED_SHADOW,
+  },
+  message: {flex: 1, paddingVertical: 14},
+});

@@ -1,0 +1,45 @@
+import {formatHex, oklch} from 'culori';
+
+const MAX_LIQUID_CHROMA = 0.15;
+const MIN_DEEP_LIGHTNESS = 0.28;
+const MAX_DEEP_LIGHTNESS = 0.72;
+
+const tonesByColor = new Map();
+
+function computeLiquidTones(color) {
+  const {l, c, h} = oklch(color);
+  const chroma = Math.min(c * 1.25, MAX_LIQUID_CHROMA);
+  const deepLightness = Math.min(
+    Math.max(l - 0.06, MIN_DEEP_LIGHTNESS),
+    MAX_DEEP_LIGHTNESS,
+  );
+  const createTone = (toneLightness, toneChroma) =>
+    formatHex({mode: 'oklch', l: toneLightness, c: toneChroma, h});
+
+  return {
+    light: createTone(Math.min(deepLightness + 0.28, 0.92), chroma * 0.7),
+    deep: createTone(deepLightness, chroma),
+    glass: createTone(Math.min(deepLightness + 0.5, 0.95), chroma * 0.25),
+    lightBackdrop: [
+      createTone(0.985, Math.min(chroma, 0.01)),
+      createTone(0.945, Math.min(chroma, 0.03)),
+    ],
+    darkBackdrop: [
+      createTone(0.27, Math.min(chroma, 0.015)),
+      createTone(0.33, Math.min(chroma, 0.035)),
+    ],
+  };
+}
+
+/** Derives a bottle's two liquid tones and its backdrop gradients from one hex color. */
+export function getLiquidTones(color) {
+  if (!tonesByColor.has(color)) {
+    tonesByColor.set(color, computeLiquidTones(color));
+  }
+  return tonesByColor.get(color);
+}
+
+export function getBackdropGradient(color, isDark) {
+  const {darkBackdrop, lightBackdrop} = getLiquidTones(color);
+  return isDark ? darkBackdrop : lightBackdrop;
+}
