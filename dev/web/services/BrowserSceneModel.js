@@ -1,0 +1,20 @@
+import loaderUrl from '@litertjs/core/wasm/litert_wasm_compat_internal.js?url';
+import wasmUrl from '@litertjs/core/wasm/litert_wasm_compat_internal.wasm?url';
+import modelUrl from '../../../assets/models/scene.tflite?url';
+import {LiteRtSceneModel} from '../../LiteRtSceneModel';
+
+async function loadResources() {
+  return {
+    liteRt: await import('@litertjs/core'),
+    loaderPath: loaderUrl,
+    wasmPath: wasmUrl,
+    modelSource: modelUrl,
+  };
+}
+
+/** Runs the app's model file in the browser, from files that Vite serves. */
+export class BrowserSceneModel extends LiteRtSceneModel {
+  constructor() {
+    super(loadResources);
+  }
+}
