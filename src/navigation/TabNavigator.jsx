@@ -1,0 +1,23 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {AtlasScreen} from '../screens/atlas/AtlasScreen';
+import {HomeScreen} from '../screens/home/HomeScreen';
+import {PassportScreen} from '../screens/passport/PassportScreen';
+import {WardrobeScreen} from '../screens/wardrobe/WardrobeScreen';
+import {TabBar} from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+function renderTabBar(tabBarProps) {
+  return <TabBar {...tabBarProps} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Atlas" component={AtlasScreen} />
+      <Tab.Screen name="Wardrobe" component={WardrobeScreen} />
+      <Tab.Screen name="Passport" component={PassportScreen} />
+    </Tab.Navigator>
+  );
+}

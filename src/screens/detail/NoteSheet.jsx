@@ -1,0 +1,33 @@
+import {useSelector} from 'react-redux';
+import {AppText} from '../../components/AppText';
+import {BottomSheet} from '../../components/BottomSheet';
+import {FamilyChips} from '../../components/FamilyChips';
+import {Section} from '../../components/Section';
+import {getNote} from '../../data/notes';
+import {useFocusActivity} from '../../hooks/useFocusActivity';
+import {selectCollectedFragrances} from '../../store';
+import {FragranceCarousel} from './FragranceCarousel';
+
+export function NoteSheet({noteName, fragranceId, onSelectFragrance, onClose}) {
+  const {description, family} = getNote(noteName);
+  const fragrancesWithNote = useSelector(selectCollectedFragrances).filter(
+    ({id, topNotes, heartNotes, baseNotes}) =>
+      id !== fragranceId &&
+      [...topNotes, ...heartNotes, ...baseNotes].includes(noteName),
+  );
+  useFocusActivity('viewNote', noteName);
+
+  return (
+    <BottomSheet title={noteName} onClose={onClose}>
+      <AppText>{description}</AppText>
+      <FamilyChips families={[family]} />
+      <Section title="Also in your Atlas">
+        <FragranceCarousel
+          fragrances={fragrancesWithNote}
+          emptyMessage="No other scent you have collected has this note yet."
+          onSelectFragrance={onSelectFragrance}
+        />
+      </Section>
+    </BottomSheet>
+  );
+}

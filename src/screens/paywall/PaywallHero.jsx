@@ -1,0 +1,81 @@
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {AppText} from '../../components/AppText';
+import {Bottle} from '../../components/bottle/Bottle';
+import {Gradient} from '../../components/Gradient';
+import {Icon} from '../../components/Icon';
+import {Sparkles} from '../../components/Sparkles';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
+import {FAMILY_STYLES, GUTTER, HERO_GRADIENT} from '../../theme';
+
+const HEADLINES = {
+  quota: "Don't wait for tomorrow",
+  wardrobe: 'Room for every favorite',
+  lockedMatches: 'See all five matches',
+  upgrade: 'A scent for every photo',
+};
+const BENEFITS = [
+  'Unlimited matches',
+  'All 5 results per scan',
+  'Unlimited Wardrobe',
+  'Rematch in any mood',
+];
+const BOTTLE_DESIGN = {
+  ...FAMILY_STYLES.amber.bottle,
+  color: FAMILY_STYLES.citrus.color,
+};
+
+export function PaywallHero({reason}) {
+  const {height} = useSafeAreaFrame();
+  const isLargeText = useIsLargeText();
+
+  return (
+    <View style={styles.hero}>
+      <Gradient colors={HERO_GRADIENT} />
+      <View style={styles.text}>
+        <AppText variant="eyebrow" color="heroHighlight">
+          Tincture Pro
+        </AppText>
+        <AppText
+          role="heading"
+          variant="display"
+          color="onHero"
+          style={styles.headline}>
+          {HEADLINES[reason]}
+        </AppText>
+        {BENEFITS.map(benefit => (
+          <View key={benefit} style={styles.benefit}>
+            <Icon name="check" size={18} color="heroHighlight" />
+            <AppText color="onHero" style={styles.benefitText}>
+              {benefit}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {!isLargeText && (
+        <View>
+          <Sparkles />
+          <Bottle
+            design={BOTTLE_DESIGN}
+            height={Math.min(height * 0.22, 200)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -GUTTER,
+    paddingHorizontal: GUTTER,
+    paddingBottom: 24,
+    backgroundColor: HERO_GRADIENT[1],
+  },
+  text: {flex: 1, gap: 6},
+  headline: {marginBottom: 4},
+  benefit: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  benefitText: {flex: 1},
+});
