@@ -1,0 +1,7 @@
+export class BrowserNetwork {
+  isAirplaneMode = false;
+
+  async isOffline() {
+    return this.isAirplaneMode || !navigator.onLine;
+  }
+}
