@@ -45,7 +45,8 @@ function buildBundle(platform) {
     ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
   );
 
-  const {sources} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const {sections} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const sources = sections.flatMap(section => section.map.sources);
   return {
     sourcePaths: sources.map(source =>
       path.relative(PROJECT_DIRECTORY, source),

@@ -1,0 +1,14 @@
+// uuid reads the global `crypto`, which this import defines.
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import {name as appName} from './app.json';
+import {App} from './src/App';
+import {createNativeServices} from './src/services';
+
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
