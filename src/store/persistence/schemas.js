@@ -133,46 +133,54 @@ const rankingFields = {
   preferencesApplied: boolean,
 };
 
-export const scansSchema = z.array(
+// The next three values can hold hundreds of records, which a compiled schema
+// validates several times faster. For the small values, compiling costs more.
+export const scansSchema = z.compile(
+  z.array(
+    z.object({
+      id: string,
+      createdAt: number,
+      date,
+      thumbnailPath: z.nullable(string),
+      ...paletteFields,
+      features: z.record(axis, number),
+      sceneLabel: z.nullable(string),
+      ...rankingFields,
+      rematch: z.nullable(z.object(rankingFields)),
+    }),
+  ),
+);
+
+export const wardrobeSchema = z.compile(
   z.object({
-    id: string,
-    createdAt: number,
-    date,
-    thumbnailPath: z.nullable(string),
-    ...paletteFields,
-    features: z.record(axis, number),
-    sceneLabel: z.nullable(string),
-    ...rankingFields,
-    rematch: z.nullable(z.object(rankingFields)),
+    items: z.array(
+      z.object({
+        id: string,
+        fragranceId: string,
+        scanId: z.nullable(string),
+        savedAt: number,
+        savedDate: date,
+        match: z.nullable(
+          z.object({
+            ...matchFields,
+            ...paletteFields,
+            scanId: string,
+            moodLabel: string,
+          }),
+        ),
+      }),
+    ),
+    everSavedIds: strings,
   }),
 );
 
-export const wardrobeSchema = z.object({
-  items: z.array(
+export const collectionSchema = z.compile(
+  z.record(
+    string,
     z.object({
-      id: string,
-      fragranceId: string,
-      scanId: z.nullable(string),
-      savedAt: number,
-      savedDate: date,
-      match: z.nullable(
-        z.object({
-          ...matchFields,
-          ...paletteFields,
-          scanId: string,
-          moodLabel: string,
-        }),
-      ),
+      collectedAt: number,
+      date,
+      source: z.enum(['scan', 'daily', 'wardrobe']),
     }),
   ),
-  everSavedIds: strings,
-});
-
-export const collectionSchema = z.record(
-  string,
-  z.object({
-    collectedAt: number,
-    date,
-    source: z.enum(['scan', 'daily', 'wardrobe']),
-  }),
 );
