@@ -25,6 +25,7 @@ const STRIPE_COLORS = {
   room: ['#EAD9BF', '#C99A62', '#A5612F', '#6E3F22', '#3F2A1D'],
   flowers: ['#F7C6D9', '#EE6FA3', '#C2185B', '#FFD54A', '#5E9B4B'],
   snow: ['#F4F7FB', '#E1EAF4', '#C9D9EA', '#FFFFFF', '#AFC3D8'],
+  suit: ['#15161A', '#24262C', '#3A3C42', '#1B1C22', '#E8E8EA'],
   blank: ['#000000'],
 };
 
