@@ -3,7 +3,7 @@ import {MS_PER_DAY} from '../../src/domain/calendar';
 import {Emitter} from './Emitter';
 import {MemoryStorage} from './MemoryStorage';
 
-export const SLOW_RESPONSE_MS = 3000;
+const SLOW_RESPONSE_MS = 3000;
 const STORAGE_KEY = 'fakeBilling.entitlement';
 
 const PLANS = [

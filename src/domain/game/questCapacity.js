@@ -2,7 +2,7 @@ import {FREE_RESULT_COUNT} from '../quota';
 import {countFreeSlots} from '../wardrobe';
 
 // Every fragrance in the catalog lists at least this many different notes.
-export const MIN_NOTES_PER_FRAGRANCE = 3;
+const MIN_NOTES_PER_FRAGRANCE = 3;
 
 /**
  * Returns, for each quest metric that has a limit, the progress that a free

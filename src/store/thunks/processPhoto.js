@@ -9,7 +9,7 @@ import {ignoreError, withTimeout} from '../promises';
 export const SCAN_TIMEOUT_MS = 5000;
 // A scan can do without the scene model and the thumbnail. Each gets its own
 // timeout, and ends by the deadline, so that neither makes the scan time out.
-export const OPTIONAL_STEP_TIMEOUT_MS = 2500;
+const OPTIONAL_STEP_TIMEOUT_MS = 2500;
 const OPTIONAL_STEP_DEADLINE_MS = 4500;
 
 function assertPhotoSize({width, height}) {
