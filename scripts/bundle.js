@@ -10,6 +10,9 @@ const HERMESC_BY_HOST = {
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
+// -output-source-map moves the debug information out of the bytecode. Gradle
+// always passes it, and Xcode does when SOURCEMAP_FILE is set.
+const HERMESC_OPTIONS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 
 function runCommand(command, args) {
   execFileSync(command, args, {
@@ -42,7 +45,7 @@ function buildBundle(platform) {
     require.resolve(
       `hermes-compiler/hermesc/${HERMESC_BY_HOST[process.platform]}`,
     ),
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    [...HERMESC_OPTIONS, '-out', bytecodePath, bundlePath],
   );
 
   const {sections} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));

@@ -7,9 +7,11 @@ const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const REACT_NATIVE_RUNTIME_DEPENDENCIES = [
   '@babel/runtime',
   'memoize-one',
+  'metro-runtime',
   'nullthrows',
   'promise',
   'regenerator-runtime',
+  'scheduler',
   'stacktrace-parser',
   'whatwg-fetch',
 ];
