@@ -195,6 +195,12 @@ test('the scene starts the component named in app.json', () => {
   );
 });
 
+test('the scene uses the root view controller that applies StatusBar', () => {
+  expect(readText('ios/Tincture/SceneDelegate.swift')).toMatch(
+    /func createRootViewController\(\).+\s+RootViewController\(\)/,
+  );
+});
+
 test('MARKETING_VERSION equals the package version', () => {
   expect(readText('ios/Project.xcconfig')).toContain(
     `MARKETING_VERSION = ${version}\n`,
