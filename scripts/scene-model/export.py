@@ -21,9 +21,7 @@ IMAGENET_CLASSES = json.loads((SCRIPT_DIRECTORY / "imagenet_classes.json").read_
 INPUT_SIZE = 224
 INPUT_SPEC = tf.TensorSpec([1, INPUT_SIZE, INPUT_SIZE, 3], tf.float32)
 
-RANDOM_CROP_COUNT = 0
-MIN_CROP_FRACTION = 0.55
-L2_PENALTY = 0.02
+L2_PENALTY = 0.03
 PRIOR_NORM = 1.0
 FOLD_COUNT = 5
 QUANTIZATION_SAMPLE_STEP = 4
@@ -37,25 +35,22 @@ def resample_image(pixels):
     return pixels[rows][:, columns][None].astype(np.float32)
 
 
-def create_views(pixels, generator):
-    """Returns the whole image first, then its mirror image and random crops of both."""
-    views = [pixels, pixels[:, ::-1]]
-    size = np.array(pixels.shape[:2])
-    for crop_index in range(RANDOM_CROP_COUNT):
-        height, width = (generator.uniform(MIN_CROP_FRACTION, 1, 2) * size).astype(int)
-        top, left = generator.integers(size - [height, width], endpoint=True)
-        views.append(views[crop_index % 2][top : top + height, left : left + width])
-    return [resample_image(view) for view in views]
+def compute_training_features(weights, images):
+    """Returns [image, view, feature], where view 0 is the image and view 1 its horizontal flip."""
+    extract = tf.function(lambda pixels: extract_features(weights, pixels)[0])
+    return np.array(
+        [[extract(resample_image(view)) for view in (image, image[:, ::-1])] for image in images]
+    )
 
 
-def compute_prior(imagenet_kernel):
+def compute_prior(imagenet_kernel, feature_count):
     """Returns, for each label, the mean weights of its ImageNet classes, scaled to PRIOR_NORM."""
-    prior = np.zeros((imagenet_kernel.shape[1], len(LABELS)))
+    prior = np.zeros((feature_count, len(LABELS)))
     for label, classes in IMAGENET_CLASSES.items():
         class_indexes = [int(index) for index in classes]
         direction = imagenet_kernel[class_indexes].mean(axis=0) - imagenet_kernel.mean(axis=0)
-        prior[:, LABELS.index(label)] = PRIOR_NORM * direction / np.linalg.norm(direction)
-    return prior
+        prior[: len(direction), LABELS.index(label)] = direction / np.linalg.norm(direction)
+    return PRIOR_NORM * prior
 
 
 def compute_cross_entropy(logits, targets):
@@ -86,7 +81,7 @@ def fit_output_layer(features, targets, prior):
 
 
 def compute_held_out_logits(features, targets, prior):
-    """Returns the logits of each whole image from a layer fitted to the other folds."""
+    """Returns the logits of each image from a layer fitted to the other folds."""
     logits = np.zeros((len(targets), len(LABELS)))
     for fold_index in range(FOLD_COUNT):
         is_held_out = np.arange(len(targets)) % FOLD_COUNT == fold_index
@@ -132,18 +127,13 @@ def main():
     paths = sorted(parser.parse_args().training_directory.glob("*/*.jpg"))
     mismatched_labels = set(LABELS) ^ {path.parent.name for path in paths}
     if mismatched_labels:
-        parser.error(f"training_directory has missing or unknown labels: {sorted(mismatched_labels)}")
+        parser.error(f"training_directory has missing or unknown labels: {mismatched_labels}")
     images = [np.asarray(Image.open(path).convert("RGB")) for path in paths]
     targets = np.array([LABELS.index(path.parent.name) for path in paths])
 
     weights = load_weights()
-    compute_features = tf.function(lambda pixels: extract_features(weights, pixels)[0])
-    generator = np.random.default_rng(0)
-    features = np.array(
-        [[compute_features(view) for view in create_views(image, generator)] for image in images]
-    )
-
-    prior = compute_prior(weights["_fc.weight"])
+    features = compute_training_features(weights, images)
+    prior = compute_prior(weights["_fc.weight"], features.shape[2])
     held_out_logits = compute_held_out_logits(features, targets, prior)
     temperature = fit_temperature(held_out_logits, targets)
     print(f"{FOLD_COUNT}-fold cross-validation on {len(paths)} images, temperature {temperature:.2f}")
