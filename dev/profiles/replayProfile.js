@@ -60,6 +60,8 @@ export function createSeededPhoto(seed) {
   );
 }
 
+const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve));
+
 async function replayDay(store, date, scansPerDay) {
   store.dispatch(revealDailyScent());
   for (let scanIndex = 0; scanIndex < scansPerDay; scanIndex++) {
@@ -111,10 +113,14 @@ export async function replayProfile({
     services.sceneModel.sceneLabel =
       SCENE_LABELS[hashToInteger(date) % SCENE_LABELS.length];
     await replayDay(store, date, scansPerDay);
+    // Once a month, so that the browser can paint during a long replay.
+    if (date.endsWith('-01')) {
+      await yieldToEventLoop();
+    }
   }
   store.dispatch(stopApp());
 
   // MemoryStorage writes in microtasks, so the last write ends before any timer.
-  await new Promise(resolve => setTimeout(resolve));
+  await yieldToEventLoop();
   return services.storage.values;
 }
