@@ -9,6 +9,7 @@ export function createLocale() {
       return locale.match(REGION_PATTERN)?.[1] ?? null;
     },
 
+    // Hermes applies the locale's convention and ignores the phone's 24-hour setting.
     uses24HourClock() {
       const hourText = new Intl.DateTimeFormat(undefined, {
         hour: 'numeric',
