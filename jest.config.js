@@ -11,6 +11,8 @@ const ES_MODULE_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  // Global lookups are slow in Jest's sandbox, and ranking calls Math in a loop.
+  sandboxInjectedGlobals: ['Math'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   testMatch: ['**/*.test.{js,jsx}'],
   // The first screen test in a worker transforms React Native on a cold cache.
