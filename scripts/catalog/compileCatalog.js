@@ -1,8 +1,8 @@
 import {MARKETS} from '../../src/data/shops';
 import {createShopLink} from '../../src/domain/shopLinks';
 import {tokenizeText} from '../../src/domain/tokenizeText';
+import {deriveColorAffinities} from './deriveColors';
 import {
-  deriveColorAffinity,
   deriveVibeVector,
   rescaleVectors,
   weighNoteGroups,
@@ -28,6 +28,7 @@ function compileFragrances({records, noteGroups, shopIdsByHouse}) {
       deriveVibeVector(record, weightedGroups[index]),
     ),
   );
+  const colorAffinities = deriveColorAffinities(records, weightedGroups);
   const fragrances = records.map((record, index) => ({
     ...record,
     currency: MARKETS[record.region].currency,
@@ -35,7 +36,7 @@ function compileFragrances({records, noteGroups, shopIdsByHouse}) {
       createShopLink(record, shopId),
     ),
     vibeVector: vibeVectors[index],
-    colorAffinity: deriveColorAffinity(record, weightedGroups[index]),
+    colorAffinity: colorAffinities.get(record.id),
   }));
   return sortByKey(fragrances, fragrance => fragrance.id);
 }

@@ -1,6 +1,5 @@
 import {
   BLEND_WEIGHTS,
-  COLOR_COUNTS,
   FAMILY_PROFILES,
   FAMILY_RANK_WEIGHTS,
   SEASON_OFFSETS,
@@ -69,23 +68,4 @@ export function rescaleVectors(vectors) {
       return Number(value.toFixed(VECTOR_DECIMAL_COUNT));
     }),
   );
-}
-
-/**
- * The first color tints the bottle. It comes from the heaviest note group of the main family, or
- * from the family itself when the published notes name none, as in an aquatic without a sea note.
- */
-export function deriveColorAffinity({families}, noteGroups) {
-  const signatureGroup = noteGroups.find(group => group.family === families[0]);
-  const colorsBySource = {
-    signatureGroup: (signatureGroup ?? FAMILY_PROFILES[families[0]]).colors,
-    supportingGroup:
-      noteGroups.find(group => group !== signatureGroup)?.colors ?? [],
-    mainFamily: FAMILY_PROFILES[families[0]].colors,
-    secondFamily: FAMILY_PROFILES[families[1]].colors,
-  };
-  const colors = Object.entries(COLOR_COUNTS).flatMap(([source, colorCount]) =>
-    colorsBySource[source].slice(0, colorCount),
-  );
-  return [...new Set(colors)];
 }

@@ -100,3 +100,23 @@ export const NOTE_CLAUSES = {
   energy: {verb: 'add', object: 'the spark'},
   elegance: {verb: 'lend', object: 'the polish'},
 };
+
+/** A note name that starts with one of these keeps its capitals inside a sentence. */
+export const PROPER_NOUNS = [
+  'Atlas',
+  'Bourbon',
+  'Brazil',
+  'Bulgarian',
+  'Damask',
+  'Iso',
+  'Madagascar',
+  'May',
+  'Mexican',
+  'Peru',
+  'Rangoon',
+  'Sichuan',
+  'Tahitian',
+  'Taif',
+  'Turkish',
+  'Virginia',
+];

@@ -38,3 +38,8 @@ export function computeHeat(color) {
 export function computeActivity({l, a, b}) {
   return -2.1 + 0.06 * Math.hypot(l - 50, a - 3, (b - 17) / 1.4);
 }
+
+/** The hue direction at right angles to heat, in chroma units: green is negative, magenta positive. */
+export function computeTint({a, b}) {
+  return a * Math.sin(WARMEST_HUE_RADIANS) - b * Math.cos(WARMEST_HUE_RADIANS);
+}

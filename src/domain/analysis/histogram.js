@@ -4,29 +4,41 @@ const SAMPLES_PER_SIDE = 72;
 const LEVELS_PER_CHANNEL = 16;
 const MIN_OPAQUE_ALPHA = 128;
 
-// Where a subject usually is, in fractions of the width and height. It is below
-// the middle so that a portrait's torso counts for more than its face.
-const CENTER = {x: 0.5, y: 0.6, deviationX: 0.16, deviationY: 0.24};
+// Gaussian windows, in fractions of the width and height. The center is below
+// the middle, where a portrait has its torso.
+const COLUMN_WINDOWS = {
+  center: {mean: 0.5, deviation: 0.14},
+  head: {mean: 0.5, deviation: 0.1},
+};
+const ROW_WINDOWS = {
+  center: {mean: 0.62, deviation: 0.2},
+  head: {mean: 0.22, deviation: 0.09},
+};
 // The left and right strips of this width sample the background.
-const EDGE_WIDTH = 0.14;
+const EDGE_WIDTH = 0.16;
 
 const LEVEL_SIZE = 256 / LEVELS_PER_CHANNEL;
 
-function createGridLines(pixelCount, center, deviation) {
+function getWindowWeight(position, {mean, deviation}) {
+  return Math.exp(-0.5 * ((position - mean) / deviation) ** 2);
+}
+
+function createGridLines(pixelCount, windows) {
   const lineCount = Math.min(pixelCount, SAMPLES_PER_SIDE);
   return Array.from({length: lineCount}, (_, lineIndex) => {
     const position = (lineIndex + 0.5) / lineCount;
     return {
       pixelIndex: Math.floor(position * pixelCount),
-      centerWeight: Math.exp(-0.5 * ((position - center) / deviation) ** 2),
+      centerWeight: getWindowWeight(position, windows.center),
+      headWeight: getWindowWeight(position, windows.head),
       edgeWeight: Math.min(position, 1 - position) < EDGE_WIDTH ? 1 : 0,
     };
   });
 }
 
 function accumulateSamples({width, height, pixels}) {
-  const columns = createGridLines(width, CENTER.x, CENTER.deviationX);
-  const rows = createGridLines(height, CENTER.y, CENTER.deviationY);
+  const columns = createGridLines(width, COLUMN_WINDOWS);
+  const rows = createGridLines(height, ROW_WINDOWS);
   const sumsByKey = new Map();
   for (const row of rows) {
     for (const column of columns) {
@@ -43,7 +55,15 @@ function accumulateSamples({width, height, pixels}) {
         (blue - (blue % LEVEL_SIZE));
       let sums = sumsByKey.get(key);
       if (!sums) {
-        sums = {red: 0, green: 0, blue: 0, count: 0, center: 0, edge: 0};
+        sums = {
+          red: 0,
+          green: 0,
+          blue: 0,
+          count: 0,
+          center: 0,
+          head: 0,
+          edge: 0,
+        };
         sumsByKey.set(key, sums);
       }
       sums.red += red;
@@ -51,6 +71,7 @@ function accumulateSamples({width, height, pixels}) {
       sums.blue += blue;
       sums.count += 1;
       sums.center += row.centerWeight * column.centerWeight;
+      sums.head += row.headWeight * column.headWeight;
       sums.edge += column.edgeWeight;
     }
   }
@@ -59,16 +80,17 @@ function accumulateSamples({width, height, pixels}) {
 
 /**
  * Groups a grid of opaque pixels into bins of similar color. Each bin has its
- * mean CIELAB color and its share of the whole image, of the center and of the
- * side edges. An image with no opaque pixels has no bins.
+ * mean CIELAB color and its share of the whole image, the center, the head area
+ * and the side edges. An image with no opaque pixels has no bins.
  */
 export function buildHistogram(image) {
   const binSums = accumulateSamples(image);
   const getTotal = field => binSums.reduce((sum, sums) => sum + sums[field], 0);
   const sampleCount = getTotal('count');
   const centerTotal = getTotal('center');
+  const headTotal = getTotal('head');
   const edgeTotal = getTotal('edge');
-  return binSums.map(({red, green, blue, count, center, edge}) => {
+  return binSums.map(({red, green, blue, count, center, head, edge}) => {
     const {l, a, b} = convertRgbToLab(red / count, green / count, blue / count);
     return {
       l,
@@ -76,6 +98,7 @@ export function buildHistogram(image) {
       b,
       areaShare: count / sampleCount,
       centerShare: center / centerTotal,
+      headShare: head / headTotal,
       // The edges of a cut-out are transparent.
       edgeShare: edgeTotal === 0 ? 0 : edge / edgeTotal,
     };

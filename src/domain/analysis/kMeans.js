@@ -4,6 +4,9 @@ const RESTART_COUNT = 8;
 // Every restart gets a few iterations, and only the best one is refined.
 const TRIAL_ITERATION_COUNT = 2;
 const FINAL_ITERATION_COUNT = 8;
+// A mean can be a blend that no pixel has, so each centroid ends at a median.
+const MEDIAN_ITERATION_COUNT = 5;
+const MEDIAN_SMOOTHING = 4;
 const RANDOM_SEED = 20040;
 
 /** The Park-Miller generator; Math.random cannot be seeded. */
@@ -57,11 +60,24 @@ export function findNearestIndex(color, candidates) {
   return nearestIndex;
 }
 
-function updateCentroids(points, centroids) {
+function getMeanWeight(point) {
+  return point.weight;
+}
+
+/** Weiszfeld's weight, which moves a centroid toward its cluster's geometric median. */
+function getMedianWeight(point, centroid) {
+  return (
+    point.weight /
+    Math.sqrt(getSquaredDistance(point, centroid) + MEDIAN_SMOOTHING ** 2)
+  );
+}
+
+function updateCentroids(points, centroids, getWeight) {
   const clusterSums = centroids.map(() => ({l: 0, a: 0, b: 0, weight: 0}));
   for (const point of points) {
-    const sums = clusterSums[findNearestIndex(point, centroids)];
-    const {weight} = point;
+    const clusterIndex = findNearestIndex(point, centroids);
+    const sums = clusterSums[clusterIndex];
+    const weight = getWeight(point, centroids[clusterIndex]);
     sums.l += weight * point.l;
     sums.a += weight * point.a;
     sums.b += weight * point.b;
@@ -77,10 +93,15 @@ function updateCentroids(points, centroids) {
     }));
 }
 
-function refineCentroids(points, initialCentroids, iterationCount) {
+function refineCentroids(
+  points,
+  initialCentroids,
+  iterationCount,
+  getWeight = getMeanWeight,
+) {
   let centroids = initialCentroids;
   for (let iteration = 0; iteration < iterationCount; iteration++) {
-    centroids = updateCentroids(points, centroids);
+    centroids = updateCentroids(points, centroids, getWeight);
   }
   return centroids;
 }
@@ -108,5 +129,11 @@ export function findCentroids(points, clusterCount) {
   );
   const scores = trials.map(computeExplainedSquares);
   const bestTrial = trials[scores.indexOf(Math.max(...scores))];
-  return refineCentroids(points, bestTrial, FINAL_ITERATION_COUNT);
+  const means = refineCentroids(points, bestTrial, FINAL_ITERATION_COUNT);
+  return refineCentroids(
+    points,
+    means,
+    MEDIAN_ITERATION_COUNT,
+    getMedianWeight,
+  );
 }

@@ -4,21 +4,28 @@ import {getChroma} from './color';
 const SCENE_CENTER_SHARE = 0.3;
 // A color of this chroma counts twice as much as a gray of the same area.
 const DOUBLE_WEIGHT_CHROMA = 40;
+// How sharply a color that is also at the side edges is treated as background.
+const FOREGROUND_EXPONENT = 2;
 // The CIELAB region of skin, from the deepest tones to the palest. Each range
 // fades out over `margin`, so that a small color shift cannot flip a bin.
-const SKIN_HUE = {min: 35, max: 72, margin: 10};
-const SKIN_CHROMA = {min: 11, max: 40, margin: 6};
-const SKIN_WEIGHT = 0.08;
+const SKIN_HUE = {min: 32, max: 72, margin: 12};
+const SKIN_CHROMA = {min: 11, max: 40, margin: 7};
+// Such a color is skin if the head area has it too; otherwise it may be a camel coat.
+const SKIN_DISCOUNT = {belowHead: 0.8, atHead: 0.98};
 
 function getMembership(value, {min, max, margin}) {
   const distance = Math.max(min - value, value - max, 0);
   return Math.max(1 - distance / margin, 0);
 }
 
-function computeSkinLikelihood(color) {
-  const hue = (Math.atan2(color.b, color.a) * 180) / Math.PI;
+function computeSkinDiscount(bin) {
+  const hue = (Math.atan2(bin.b, bin.a) * 180) / Math.PI;
+  const headRatio = Math.min(bin.headShare / bin.centerShare, 1);
   return (
-    getMembership(hue, SKIN_HUE) * getMembership(getChroma(color), SKIN_CHROMA)
+    getMembership(hue, SKIN_HUE) *
+    getMembership(getChroma(bin), SKIN_CHROMA) *
+    (headRatio * SKIN_DISCOUNT.atHead +
+      (1 - headRatio) * SKIN_DISCOUNT.belowHead)
   );
 }
 
@@ -35,9 +42,12 @@ function computeSceneWeight(bin) {
 
 function computeClothingWeight(bin) {
   const foregroundRatio = bin.centerShare / (bin.centerShare + bin.edgeShare);
-  const skinFactor = 1 - (1 - SKIN_WEIGHT) * computeSkinLikelihood(bin);
+  const skinFactor = 1 - computeSkinDiscount(bin);
   return (
-    bin.centerShare * foregroundRatio ** 2 * skinFactor * computeSalience(bin)
+    bin.centerShare *
+    foregroundRatio ** FOREGROUND_EXPONENT *
+    skinFactor *
+    computeSalience(bin)
   );
 }
 

@@ -1,8 +1,8 @@
 // The shares of the bonus; they sum to 1.
 const BONUS_WEIGHTS = {
-  style: 0.6,
-  families: 0.22,
-  season: 0.08,
+  style: 0.65,
+  families: 0.2,
+  season: 0.05,
   intensity: 0.1,
 };
 // Credit for an archetype's first, second and third family.

@@ -1,25 +1,38 @@
 import {getNote} from '../../data/notes';
-import {NOTE_CLAUSES} from '../../data/reasonPhrases';
+import {NOTE_CLAUSES, PROPER_NOUNS} from '../../data/reasonPhrases';
 import {capitalizeSentence} from './text';
 
 // Matches "aldehydes" and "red berries", but not "iris", "lotus" or "moss".
 const PLURAL_PATTERN = /[^isu]s$/;
 
-function formatClause(noteName, axis) {
+function formatSubject(noteName) {
+  const [firstWord] = noteName.split(' ');
+  return PROPER_NOUNS.includes(firstWord) ? noteName : noteName.toLowerCase();
+}
+
+function formatPredicate(noteName, axis) {
   const {verb, object} = NOTE_CLAUSES[axis];
-  const verbSuffix = PLURAL_PATTERN.test(noteName) ? '' : 's';
-  return `${noteName.toLowerCase()} ${verb}${verbSuffix} ${object}`;
+  return `${verb}${PLURAL_PATTERN.test(noteName) ? '' : 's'} ${object}`;
+}
+
+function findStrongestNote({topNotes, heartNotes, baseNotes}, axis) {
+  return [...topNotes, ...heartNotes, ...baseNotes].sort(
+    (first, second) => getNote(second).vibe[axis] - getNote(first).vibe[axis],
+  )[0];
 }
 
 /** Returns one sentence that names, for each of two axes, the note that contributes most to it. */
-export function describeAxisNotes({topNotes, heartNotes, baseNotes}, axes) {
-  const unusedNames = new Set([...topNotes, ...heartNotes, ...baseNotes]);
-  const clauses = axes.map(axis => {
-    const [noteName] = Array.from(unusedNames).sort(
-      (first, second) => getNote(second).vibe[axis] - getNote(first).vibe[axis],
-    );
-    unusedNames.delete(noteName);
-    return formatClause(noteName, axis);
+export function describeAxisNotes(fragrance, axes) {
+  const [first, second] = axes.map(axis => {
+    const noteName = findStrongestNote(fragrance, axis);
+    return {
+      subject: formatSubject(noteName),
+      predicate: formatPredicate(noteName, axis),
+    };
   });
-  return capitalizeSentence(`${clauses.join(', and ')}.`);
+  const connector =
+    first.subject === second.subject ? ' and' : `, and ${second.subject}`;
+  return capitalizeSentence(
+    `${first.subject} ${first.predicate}${connector} ${second.predicate}.`,
+  );
 }

@@ -6,11 +6,11 @@ import {
 
 // Colors are compared in CIELAB with lightness scaled down and chroma
 // compressed, so that a shaded leaf is nearer to green than to gray.
-const LIGHTNESS_SCALE = 0.6;
-const CHROMA_SCALE = 1.6;
+const LIGHTNESS_SCALE = 0.8;
+const CHROMA_SCALE = 2;
 const HALF_SCALE_CHROMA = 35;
 // The distance in that space at which two colors are half similar.
-const HALF_SIMILARITY_DISTANCE = 18;
+const HALF_SIMILARITY_DISTANCE = 15;
 
 const affinityPointsByHex = new Map();
 

@@ -6,6 +6,9 @@ import {sortAxes} from '../analysis/vibeVector';
 import {computeSwatchSimilarities, createSwatches} from './colorOverlap';
 import {capitalizeSentence} from './text';
 
+const MAX_REASON_LENGTH = 72;
+// A swatch of less weight is background or skin, and is never named.
+const MIN_NAMED_WEIGHT = 0.08;
 // Below either value a reason admits that the match is loose.
 const MIN_SHARED_VALUE = 0.3;
 const MIN_COLOR_SIMILARITY = 0.4;
@@ -24,6 +27,9 @@ const COLOR_PREDICATES = {
 };
 
 const WORD_COUNT = AXIS_WORDS.warmth.adjectives.length;
+const VARIANTS_PER_TEMPLATE = 2 * WORD_COUNT ** 2;
+// From one card to the next, the template and both words change.
+const CARD_STRIDE = VARIANTS_PER_TEMPLATE + WORD_COUNT + 1;
 
 function findMatchedSwatch(swatches, colorAffinity) {
   const similarities = computeSwatchSimilarities(swatches, colorAffinity);
@@ -53,25 +59,20 @@ function findSharedTraits(features, swatches, {vibeVector, colorAffinity}) {
   return {axes, colorName: swatch.name, templates};
 }
 
-function countVariants(templates) {
-  return templates.length * WORD_COUNT * WORD_COUNT * 2;
-}
-
-/** Reads `variantIndex` as mixed-radix digits: template, first word, second word, word order. */
+/** Reads `variantIndex` as mixed-radix digits, lowest first: first word, second word, word order, template. */
 function formatReason({axes, colorName, templates}, variantIndex) {
-  const templateIndex = variantIndex % templates.length;
-  const wordingIndex = Math.floor(variantIndex / templates.length);
-  const getDigit = position =>
-    Math.floor(wordingIndex / WORD_COUNT ** position);
+  const getDigit = (placeValue, radix) =>
+    Math.floor(variantIndex / placeValue) % radix;
+  const isReversed = getDigit(WORD_COUNT ** 2, 2) === 1;
+  const templateIndex = getDigit(VARIANTS_PER_TEMPLATE, templates.length);
   const joinWords = partOfSpeech => {
-    // Adding templateIndex gives adjacent cards different words.
     const words = axes.map(
-      (axis, position) =>
+      (axis, index) =>
         AXIS_WORDS[axis][partOfSpeech][
-          (getDigit(position) + templateIndex) % WORD_COUNT
+          getDigit(WORD_COUNT ** index, WORD_COUNT)
         ],
     );
-    return (getDigit(2) % 2 === 0 ? words : words.reverse()).join(' and ');
+    return (isReversed ? words.reverse() : words).join(' and ');
   };
   return capitalizeSentence(
     templates[templateIndex]
@@ -81,15 +82,20 @@ function formatReason({axes, colorName, templates}, variantIndex) {
   );
 }
 
+/** Returns the first unused variant that fits a card, or a longer one once those run out. */
 function findUnusedReason(traits, firstVariantIndex, usedReasons) {
-  const variantCount = countVariants(traits.templates);
+  const variantCount = traits.templates.length * VARIANTS_PER_TEMPLATE;
+  let longReason;
   for (let offset = 0; offset < variantCount; offset++) {
     const reason = formatReason(traits, firstVariantIndex + offset);
     if (!usedReasons.has(reason)) {
-      return reason;
+      if (reason.length <= MAX_REASON_LENGTH) {
+        return reason;
+      }
+      longReason ??= reason;
     }
   }
-  throw new Error(`all ${variantCount} reason variants are in use`);
+  return longReason;
 }
 
 /**
@@ -97,17 +103,23 @@ function findUnusedReason(traits, firstVariantIndex, usedReasons) {
  * and a sentence that names them and one palette color. No sentence repeats.
  */
 export function explainMatches(analysis, fragrances) {
-  const swatches = createSwatches(analysis).map(swatch => ({
-    ...swatch,
-    color: convertHexToLab(swatch.hex),
-    name: getColorName(swatch.hex),
-  }));
+  const swatches = createSwatches(analysis)
+    .filter(({weight}) => weight >= MIN_NAMED_WEIGHT)
+    .map(swatch => ({
+      ...swatch,
+      color: convertHexToLab(swatch.hex),
+      name: getColorName(swatch.hex),
+    }));
   // Seeded by the palette, so that successive scans open with different wording.
-  const seed = parseInt(analysis.paletteHex[0].slice(1), 16) % WORD_COUNT ** 3;
+  const seed = parseInt(analysis.paletteHex[0].slice(1), 16);
   const usedReasons = new Set();
   return fragrances.map((fragrance, index) => {
     const traits = findSharedTraits(analysis.features, swatches, fragrance);
-    const reason = findUnusedReason(traits, seed + index, usedReasons);
+    const reason = findUnusedReason(
+      traits,
+      seed + index * CARD_STRIDE,
+      usedReasons,
+    );
     usedReasons.add(reason);
     return {reason, axes: traits.axes};
   });
