@@ -1,6 +1,7 @@
 const ES_MODULE_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
+  '@litertjs',
   '@react-navigation',
   '@reduxjs',
   'immer',
