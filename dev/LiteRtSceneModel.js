@@ -1,6 +1,7 @@
 import {SCENE_INPUT_SIZE} from '../src/domain/analysis/sceneInput';
 
 const INPUT_SHAPE = [1, SCENE_INPUT_SIZE, SCENE_INPUT_SIZE, 3];
+const INPUT_LENGTH = SCENE_INPUT_SIZE * SCENE_INPUT_SIZE * 3;
 const STARTUP_LOG_PATTERN = /^(INFO:|WARNING: \[npu_registry)/;
 
 // The runtime writes its routine start-up log to the same stream as its errors.
@@ -40,6 +41,10 @@ export class LiteRtSceneModel {
 
   async classifyScene(sceneInput) {
     await this.loadModel();
+    return this.runModel(sceneInput);
+  }
+
+  async runModel(sceneInput) {
     const input = new this.liteRt.Tensor(sceneInput, INPUT_SHAPE);
     try {
       const [output] = await this.model.run(input);
@@ -61,5 +66,7 @@ export class LiteRtSceneModel {
       accelerator: 'wasm',
     });
     this.liteRt = liteRt;
+    // The first run compiles the WebAssembly kernels, so do it before a scan waits for it.
+    await this.runModel(new Uint8Array(INPUT_LENGTH));
   }
 }

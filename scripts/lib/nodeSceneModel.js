@@ -4,7 +4,10 @@ import path from 'node:path';
 import {compileFunction} from 'node:vm';
 import {LiteRtSceneModel} from '../../dev/LiteRtSceneModel';
 
-const MODEL_PATH = path.join(__dirname, '../../assets/models/scene.tflite');
+export const MODEL_PATH = path.join(
+  __dirname,
+  '../../assets/models/scene.tflite',
+);
 const LOADER_PATH =
   require.resolve('@litertjs/core/wasm/litert_wasm_compat_internal.js');
 const WASM_PATH =
