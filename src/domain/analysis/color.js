@@ -26,6 +26,24 @@ export function getSquaredDistance(first, second) {
   return l * l + a * a + b * b;
 }
 
+// The hottest loop of a scan. The distance is inlined because the phone has no JIT.
+export function findNearestIndex({l, a, b}, candidates) {
+  let nearestIndex = 0;
+  let nearestDistance = Infinity;
+  for (let index = 0; index < candidates.length; index++) {
+    const candidate = candidates[index];
+    const deltaL = l - candidate.l;
+    const deltaA = a - candidate.a;
+    const deltaB = b - candidate.b;
+    const distance = deltaL * deltaL + deltaA * deltaA + deltaB * deltaB;
+    if (distance < nearestDistance) {
+      nearestIndex = index;
+      nearestDistance = distance;
+    }
+  }
+  return nearestIndex;
+}
+
 /** The warm-cool scale of Ou et al. 2004: about -2 to 2, and -0.5 for any gray. */
 export function computeHeat(color) {
   const hue = Math.atan2(color.b, color.a);
@@ -42,4 +60,19 @@ export function computeActivity({l, a, b}) {
 /** The hue direction at right angles to heat, in chroma units: green is negative, magenta positive. */
 export function computeTint({a, b}) {
   return a * Math.sin(WARMEST_HUE_RADIANS) - b * Math.cos(WARMEST_HUE_RADIANS);
+}
+
+/**
+ * Scales chroma by `gain` near gray and by less as it grows, by half at
+ * `halfGainChroma`. CIELAB overstates differences between vivid colors.
+ */
+export function compressChroma(color, {gain, halfGainChroma}) {
+  const scale = gain / (1 + getChroma(color) / halfGainChroma);
+  return {l: color.l, a: color.a * scale, b: color.b * scale};
+}
+
+/** The inverse of compressChroma. */
+export function expandChroma(color, {gain, halfGainChroma}) {
+  const scale = 1 / (gain - getChroma(color) / halfGainChroma);
+  return {l: color.l, a: color.a * scale, b: color.b * scale};
 }

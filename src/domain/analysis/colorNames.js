@@ -1,24 +1,20 @@
-import {differenceCiede2000} from 'culori';
 import {COLOR_NAMES} from '../../data/colorNames';
-import {convertHexToLab} from './color';
+import {compressChroma, convertHexToLab, findNearestIndex} from './color';
 
-const computeDifference = differenceCiede2000();
+// People name a color by its hue first, even when it is close to gray.
+const CHROMA_COMPRESSION = {gain: 2, halfGainChroma: 70};
 
 let namedColors;
 
-function getNamedColors() {
-  namedColors ??= Object.entries(COLOR_NAMES).flatMap(([name, hexColors]) =>
-    hexColors.map(hex => ({name, color: convertHexToLab(hex)})),
-  );
-  return namedColors;
+function convertHexToPoint(hex) {
+  return compressChroma(convertHexToLab(hex), CHROMA_COMPRESSION);
 }
 
 /** Returns the nearest everyday color name in lower case, such as "burnt orange". */
 export function getColorName(hex) {
-  const color = convertHexToLab(hex);
-  const candidates = getNamedColors();
-  const differences = candidates.map(candidate =>
-    computeDifference(color, candidate.color),
+  namedColors ??= Object.entries(COLOR_NAMES).flatMap(([name, shades]) =>
+    shades.map(shade => ({...convertHexToPoint(shade), name})),
   );
-  return candidates[differences.indexOf(Math.min(...differences))].name;
+  return namedColors[findNearestIndex(convertHexToPoint(hex), namedColors)]
+    .name;
 }

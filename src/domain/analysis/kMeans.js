@@ -1,139 +1,127 @@
-import {getSquaredDistance} from './color';
+import {findNearestIndex, getSquaredDistance} from './color';
 
-const RESTART_COUNT = 8;
-// Every restart gets a few iterations, and only the best one is refined.
-const TRIAL_ITERATION_COUNT = 2;
-const FINAL_ITERATION_COUNT = 8;
-// A mean can be a blend that no pixel has, so each centroid ends at a median.
-const MEDIAN_ITERATION_COUNT = 5;
-const MEDIAN_SMOOTHING = 4;
-const RANDOM_SEED = 20040;
+const ITERATIONS_PER_SPLIT = 4;
+const MEDIAN_ITERATION_COUNT = 10;
+// Added to a squared distance, so that a point on a centroid has a finite weight.
+const MEMBERSHIP_SMOOTHING = 1;
+const MEDIAN_SMOOTHING = 25;
+// Smaller memberships are skipped, for speed.
+const MIN_MEMBERSHIP = 0.02;
 
-/** The Park-Miller generator; Math.random cannot be seeded. */
-function createRandom(seed) {
-  const modulus = 2147483647;
-  let state = seed;
-  return () => {
-    state = (state * 48271) % modulus;
-    return state / modulus;
-  };
-}
+const CHANNELS = ['l', 'a', 'b'];
 
-function sampleIndex(weights, getRandom) {
-  let remainder = getRandom() * weights.reduce((sum, weight) => sum + weight);
-  let index = 0;
-  while (index < weights.length - 1 && remainder >= weights[index]) {
-    remainder -= weights[index];
-    index++;
+/** Returns a point's fuzzy share of each cluster, so that noise cannot flip it between two. */
+export function computeMemberships(point, centroids) {
+  const memberships = [];
+  let total = 0;
+  for (let index = 0; index < centroids.length; index++) {
+    const distance =
+      getSquaredDistance(point, centroids[index]) + MEMBERSHIP_SMOOTHING;
+    memberships[index] = 1 / (distance * distance * distance);
+    total += memberships[index];
   }
-  return index;
-}
-
-/** k-means++: a point's chance grows with its distance from the centroids so far. */
-function seedCentroids(points, clusterCount, getRandom) {
-  const weights = points.map(point => point.weight);
-  const centroids = [points[sampleIndex(weights, getRandom)]];
-  let costs = points.map(() => Infinity);
-  while (centroids.length < clusterCount) {
-    const newest = centroids[centroids.length - 1];
-    costs = costs.map((cost, index) =>
-      Math.min(
-        cost,
-        weights[index] * getSquaredDistance(points[index], newest),
-      ),
-    );
-    centroids.push(points[sampleIndex(costs, getRandom)]);
+  for (let index = 0; index < centroids.length; index++) {
+    memberships[index] /= total;
   }
-  return centroids;
+  return memberships;
 }
 
-export function findNearestIndex(color, candidates) {
-  let nearestIndex = 0;
-  let nearestDistance = Infinity;
-  for (let index = 0; index < candidates.length; index++) {
-    const distance = getSquaredDistance(color, candidates[index]);
-    if (distance < nearestDistance) {
-      nearestIndex = index;
-      nearestDistance = distance;
-    }
-  }
-  return nearestIndex;
+function createClusterSums(centroids) {
+  return centroids.map(() => ({l: 0, a: 0, b: 0, weight: 0}));
 }
 
-function getMeanWeight(point) {
-  return point.weight;
+function addPoint(sums, point, weight) {
+  sums.l += weight * point.l;
+  sums.a += weight * point.a;
+  sums.b += weight * point.b;
+  sums.weight += weight;
 }
 
-/** Weiszfeld's weight, which moves a centroid toward its cluster's geometric median. */
-function getMedianWeight(point, centroid) {
-  return (
-    point.weight /
-    Math.sqrt(getSquaredDistance(point, centroid) + MEDIAN_SMOOTHING ** 2)
-  );
-}
-
-function updateCentroids(points, centroids, getWeight) {
-  const clusterSums = centroids.map(() => ({l: 0, a: 0, b: 0, weight: 0}));
-  for (const point of points) {
-    const clusterIndex = findNearestIndex(point, centroids);
-    const sums = clusterSums[clusterIndex];
-    const weight = getWeight(point, centroids[clusterIndex]);
-    sums.l += weight * point.l;
-    sums.a += weight * point.a;
-    sums.b += weight * point.b;
-    sums.weight += weight;
-  }
+function computeCentroids(clusterSums) {
   return clusterSums
     .filter(({weight}) => weight > 0)
     .map(({l, a, b, weight}) => ({
       l: l / weight,
       a: a / weight,
       b: b / weight,
-      weight,
     }));
 }
 
-function refineCentroids(
-  points,
-  initialCentroids,
-  iterationCount,
-  getWeight = getMeanWeight,
-) {
-  let centroids = initialCentroids;
-  for (let iteration = 0; iteration < iterationCount; iteration++) {
-    centroids = updateCentroids(points, centroids, getWeight);
+function moveToMeans(points, centroids) {
+  const clusterSums = createClusterSums(centroids);
+  for (const point of points) {
+    addPoint(
+      clusterSums[findNearestIndex(point, centroids)],
+      point,
+      point.weight,
+    );
+  }
+  return computeCentroids(clusterSums);
+}
+
+/** One Weiszfeld step. A mean can be a blend that no pixel has; a geometric median stays among them. */
+function moveTowardMedians(points, centroids) {
+  const clusterSums = createClusterSums(centroids);
+  for (const point of points) {
+    const memberships = computeMemberships(point, centroids);
+    for (let index = 0; index < centroids.length; index++) {
+      if (memberships[index] >= MIN_MEMBERSHIP) {
+        const distance = Math.sqrt(
+          getSquaredDistance(point, centroids[index]) + MEDIAN_SMOOTHING,
+        );
+        addPoint(
+          clusterSums[index],
+          point,
+          (point.weight * memberships[index]) / distance,
+        );
+      }
+    }
+  }
+  return computeCentroids(clusterSums);
+}
+
+/** Splits along the cluster and channel with the largest squared error. */
+function splitWidestCluster(points, centroids) {
+  const errorSums = createClusterSums(centroids);
+  for (const point of points) {
+    const index = findNearestIndex(point, centroids);
+    const {l, a, b} = centroids[index];
+    const squaredErrors = {
+      l: (point.l - l) ** 2,
+      a: (point.a - a) ** 2,
+      b: (point.b - b) ** 2,
+    };
+    addPoint(errorSums[index], squaredErrors, point.weight);
+  }
+  const [widest] = errorSums
+    .flatMap((sums, index) =>
+      CHANNELS.map(channel => ({index, channel, error: sums[channel]})),
+    )
+    .sort((first, second) => second.error - first.error);
+  const parent = centroids[widest.index];
+  const deviation = Math.sqrt(widest.error / errorSums[widest.index].weight);
+  const children = [-deviation, deviation].map(offset => ({
+    ...parent,
+    [widest.channel]: parent[widest.channel] + offset,
+  }));
+  return [...centroids.filter(centroid => centroid !== parent), ...children];
+}
+
+/**
+ * Weighted k-means over `{l, a, b, weight}`; returns at most `clusterCount`
+ * centroids. Clusters grow by splitting, because random restarts reach
+ * different optima for two encodings of one photo.
+ */
+export function findCentroids(points, clusterCount) {
+  let centroids = moveToMeans(points, [points[0]]);
+  for (let splitIndex = 1; splitIndex < clusterCount; splitIndex++) {
+    centroids = splitWidestCluster(points, centroids);
+    for (let iteration = 0; iteration < ITERATIONS_PER_SPLIT; iteration++) {
+      centroids = moveToMeans(points, centroids);
+    }
+  }
+  for (let iteration = 0; iteration < MEDIAN_ITERATION_COUNT; iteration++) {
+    centroids = moveTowardMedians(points, centroids);
   }
   return centroids;
-}
-
-/** The squared error is a constant minus this sum, so it needs no pass over the points. */
-function computeExplainedSquares(centroids) {
-  return centroids.reduce(
-    (sum, {l, a, b, weight}) => sum + weight * (l * l + a * a + b * b),
-    0,
-  );
-}
-
-/** Deterministic weighted k-means over `{l, a, b, weight}`. Returns at most `clusterCount` centroids. */
-export function findCentroids(points, clusterCount) {
-  if (points.length <= clusterCount) {
-    return points;
-  }
-  const getRandom = createRandom(RANDOM_SEED);
-  const trials = Array.from({length: RESTART_COUNT}, () =>
-    refineCentroids(
-      points,
-      seedCentroids(points, clusterCount, getRandom),
-      TRIAL_ITERATION_COUNT,
-    ),
-  );
-  const scores = trials.map(computeExplainedSquares);
-  const bestTrial = trials[scores.indexOf(Math.max(...scores))];
-  const means = refineCentroids(points, bestTrial, FINAL_ITERATION_COUNT);
-  return refineCentroids(
-    points,
-    means,
-    MEDIAN_ITERATION_COUNT,
-    getMedianWeight,
-  );
 }

@@ -1,13 +1,19 @@
-import {convertLabToHex, getSquaredDistance} from './color';
-import {findCentroids, findNearestIndex} from './kMeans';
+import {
+  compressChroma,
+  convertLabToHex,
+  expandChroma,
+  getSquaredDistance,
+} from './color';
+import {computeMemberships, findCentroids} from './kMeans';
 import {roundFraction} from './vibeVector';
 
 export const PALETTE_SIZE = 5;
 // Clustering follows area, so that the swatches reproduce the photo, and the
 // subject just enough that a small garment gets a swatch of its own.
 const SUBJECT_SHARE = 0.25;
-// Swatches closer than this CIELAB distance look like one color.
+// Swatches closer than this distance look like one color.
 const MIN_SWATCH_DISTANCE = 3;
+const CHROMA_COMPRESSION = {gain: 1.4, halfGainChroma: 80};
 
 function removeNearDuplicates(colors) {
   return colors.filter((color, index) =>
@@ -21,20 +27,25 @@ function removeNearDuplicates(colors) {
 
 /** Returns up to 5 colors with their shares of the subject, largest first. */
 export function extractPalette(weightedBins) {
-  const points = weightedBins.map(({l, a, b, areaShare, weight}) => ({
-    l,
-    a,
-    b,
-    weight: SUBJECT_SHARE * weight + (1 - SUBJECT_SHARE) * areaShare,
+  const points = weightedBins.map(bin => {
+    const {l, a, b} = compressChroma(bin, CHROMA_COMPRESSION);
+    const weight =
+      SUBJECT_SHARE * bin.weight + (1 - SUBJECT_SHARE) * bin.areaShare;
+    return {l, a, b, weight};
+  });
+  const centroids = removeNearDuplicates(findCentroids(points, PALETTE_SIZE));
+  const swatches = centroids.map(centroid => ({
+    hex: convertLabToHex(expandChroma(centroid, CHROMA_COMPRESSION)),
+    weight: 0,
   }));
-  const colors = removeNearDuplicates(findCentroids(points, PALETTE_SIZE));
-  const swatches = colors.map(color => ({color, weight: 0}));
-  for (const bin of weightedBins) {
-    swatches[findNearestIndex(bin, colors)].weight += bin.weight;
-  }
+  points.forEach((point, binIndex) => {
+    computeMemberships(point, centroids).forEach((membership, index) => {
+      swatches[index].weight += membership * weightedBins[binIndex].weight;
+    });
+  });
   swatches.sort((first, second) => second.weight - first.weight);
   return {
-    paletteHex: swatches.map(({color}) => convertLabToHex(color)),
+    paletteHex: swatches.map(({hex}) => hex),
     paletteWeights: swatches.map(({weight}) => roundFraction(weight)),
   };
 }

@@ -2,7 +2,7 @@ import SCENE_LABELS from '../../data/sceneLabels.json';
 import {OUTFIT_LABELS, SCENES} from '../../data/scenes';
 import {createVibeVector} from './vibeVector';
 
-const MIN_NAMED_PROBABILITY = 0.7;
+const MIN_NAMED_PROBABILITY = 0.9;
 // Between these summed probabilities of the outfit labels, the subject moves
 // from the whole frame to the clothes.
 const OUTFIT_PROBABILITY = {min: 0.15, max: 0.55};

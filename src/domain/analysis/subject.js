@@ -5,7 +5,7 @@ const SCENE_CENTER_SHARE = 0.3;
 // A color of this chroma counts twice as much as a gray of the same area.
 const DOUBLE_WEIGHT_CHROMA = 40;
 // How sharply a color that is also at the side edges is treated as background.
-const FOREGROUND_EXPONENT = 2;
+const FOREGROUND_EXPONENT = 3;
 // The CIELAB region of skin, from the deepest tones to the palest. Each range
 // fades out over `margin`, so that a small color shift cannot flip a bin.
 const SKIN_HUE = {min: 32, max: 72, margin: 12};

@@ -1,23 +1,22 @@
 import {
+  compressChroma,
   convertHexToLab,
-  getChroma,
+  findNearestIndex,
   getSquaredDistance,
 } from '../analysis/color';
 
 // Colors are compared in CIELAB with lightness scaled down and chroma
 // compressed, so that a shaded leaf is nearer to green than to gray.
 const LIGHTNESS_SCALE = 0.8;
-const CHROMA_SCALE = 2;
-const HALF_SCALE_CHROMA = 35;
+const CHROMA_COMPRESSION = {gain: 2, halfGainChroma: 35};
 // The distance in that space at which two colors are half similar.
-const HALF_SIMILARITY_DISTANCE = 15;
+const HALF_SIMILARITY_SQUARED_DISTANCE = 15 ** 2;
 
 const affinityPointsByHex = new Map();
 
 function convertHexToPoint(hex) {
-  const color = convertHexToLab(hex);
-  const scale = CHROMA_SCALE / (1 + getChroma(color) / HALF_SCALE_CHROMA);
-  return {l: color.l * LIGHTNESS_SCALE, a: color.a * scale, b: color.b * scale};
+  const {l, a, b} = compressChroma(convertHexToLab(hex), CHROMA_COMPRESSION);
+  return {l: l * LIGHTNESS_SCALE, a, b};
 }
 
 function getAffinityPoint(hex) {
@@ -38,16 +37,20 @@ export function createSwatches({paletteHex, paletteWeights}) {
   }));
 }
 
+function computeSimilarity(point, affinityPoints) {
+  const nearestPoint = affinityPoints[findNearestIndex(point, affinityPoints)];
+  return (
+    1 /
+    (1 +
+      getSquaredDistance(point, nearestPoint) /
+        HALF_SIMILARITY_SQUARED_DISTANCE)
+  );
+}
+
 /** Returns each swatch's similarity, 0 to 1, to the nearest color of `colorAffinity`. */
 export function computeSwatchSimilarities(swatches, colorAffinity) {
   const affinityPoints = colorAffinity.map(getAffinityPoint);
-  return swatches.map(({point}) => {
-    const squaredDistance = affinityPoints.reduce(
-      (min, other) => Math.min(min, getSquaredDistance(point, other)),
-      Infinity,
-    );
-    return 1 / (1 + squaredDistance / HALF_SIMILARITY_DISTANCE ** 2);
-  });
+  return swatches.map(({point}) => computeSimilarity(point, affinityPoints));
 }
 
 /** Returns how much of the palette, 0 to 1, the fragrance's colors cover. */
