@@ -40,17 +40,20 @@ export function filterAtlas(
       (family === null || fragrance.families[0] === family),
   );
   const hasQuery = query.trim() !== '';
-  const collected = group.filter(({id}) => collection[id]);
-  const found = hasQuery ? searchFragrances(collected, query) : collected;
-  const newestFirst = [...found].sort(
-    (first, second) =>
-      collection[second.id].collectedAt - collection[first.id].collectedAt,
-  );
+  const collected = group
+    .filter(({id}) => collection[id])
+    .sort(
+      (first, second) =>
+        collection[second.id].collectedAt - collection[first.id].collectedAt,
+    );
   const locked =
     isCollectedOnly || hasQuery ? [] : group.filter(({id}) => !collection[id]);
 
   return {
-    shownFragrances: [...newestFirst, ...sortByGroup(locked)],
+    shownFragrances: [
+      ...searchFragrances(collected, query),
+      ...sortByGroup(locked),
+    ],
     collectedCount: collected.length,
     totalCount: group.length,
   };

@@ -37,6 +37,27 @@ function createSearchEntry(name, keywords = '') {
   };
 }
 
+function getSearchEntry(item, createEntry) {
+  if (!searchEntries.has(item)) {
+    searchEntries.set(item, createEntry(item));
+  }
+  return searchEntries.get(item);
+}
+
+function createFragranceEntry({name, house, topNotes, heartNotes, baseNotes}) {
+  const entries = [
+    createSearchEntry(name, `${house} ${HOUSE_ALIASES[house] ?? ''}`),
+    ...[...topNotes, ...heartNotes, ...baseNotes].map(noteName =>
+      getSearchEntry(noteName, createSearchEntry),
+    ),
+  ];
+  return {
+    joinedName: entries[0].joinedName,
+    prefixText: entries.map(entry => entry.prefixText).join(''),
+    infixText: entries.map(entry => entry.infixText).join(' '),
+  };
+}
+
 function matchesTerm({prefixText, infixText}, term) {
   return (
     prefixText.includes(` ${term}`) ||
@@ -57,10 +78,7 @@ function searchItems(items, query, createEntry) {
   const prefixMatches = [];
   const otherMatches = [];
   for (const item of items) {
-    if (!searchEntries.has(item)) {
-      searchEntries.set(item, createEntry(item));
-    }
-    const entry = searchEntries.get(item);
+    const entry = getSearchEntry(item, createEntry);
     if (entry.joinedName === joinedQuery) {
       exactMatches.push(item);
     } else if (entry.joinedName.startsWith(joinedQuery)) {
@@ -73,13 +91,11 @@ function searchItems(items, query, createEntry) {
 }
 
 /**
- * Returns the fragrances whose name or house has every word of `query`: exact names first, then
+ * Returns the fragrances whose name, house or notes have every word of `query`: exact names first, then
  * names that start with it, then the rest, each in input order. A blank query returns them all.
  */
 export function searchFragrances(fragrances, query) {
-  return searchItems(fragrances, query, ({name, house}) =>
-    createSearchEntry(name, `${house} ${HOUSE_ALIASES[house] ?? ''}`),
-  );
+  return searchItems(fragrances, query, createFragranceEntry);
 }
 
 /** Returns note names, matched and ordered as in `searchFragrances`. */

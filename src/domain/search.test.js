@@ -93,3 +93,11 @@ test('searchNotes ignores accents', () => {
 test('searchNotes returns every note for a blank query', () => {
   expect(searchNotes('')).toEqual(NOTE_NAMES);
 });
+
+test('a fragrance is found by one of its notes together with its house', () => {
+  const names = searchFragrances(FRAGRANCES, 'diptyque fig leaf').map(
+    ({name}) => name,
+  );
+
+  expect(names).toContain('Philosykos');
+});
