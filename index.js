@@ -1,14 +1,6 @@
 // uuid reads the global `crypto`, which this import defines.
 import 'react-native-get-random-values';
-import {AppRegistry} from 'react-native';
-import {name as appName} from './app.json';
-import {App} from './src/App';
+import {registerApp} from './src/registerApp';
 import {createNativeServices} from './src/services';
 
-const services = createNativeServices();
-
-function Root() {
-  return <App services={services} />;
-}
-
-AppRegistry.registerComponent(appName, () => Root);
+registerApp(createNativeServices());

@@ -1,8 +1,6 @@
 // The entry point of debug builds on a phone.
 import 'react-native-get-random-values';
-import {AppRegistry} from 'react-native';
-import {name as appName} from '../app.json';
-import {App} from '../src/App';
+import {registerApp} from '../src/registerApp';
 import {createNativeServices} from '../src/services';
 import {FakeBilling} from './fakes/FakeBilling';
 
@@ -14,8 +12,4 @@ if (!USE_STORE_BILLING) {
   services.billing = new FakeBilling({storage: services.storage});
 }
 
-function DebugRoot() {
-  return <App services={services} />;
-}
-
-AppRegistry.registerComponent(appName, () => DebugRoot);
+registerApp(services);

@@ -3,7 +3,6 @@ import {Emitter} from './Emitter';
 export class FakeLinking {
   openedUrls = [];
   settingsOpenCount = 0;
-  initialUrl = null;
   emitter = new Emitter();
 
   async openUrl(url) {
@@ -12,10 +11,6 @@ export class FakeLinking {
 
   async openSettings() {
     this.settingsOpenCount += 1;
-  }
-
-  async getInitialUrl() {
-    return this.initialUrl;
   }
 
   subscribeToUrls(listener) {

@@ -1,4 +1,5 @@
 import {FakeAppLifecycle} from './FakeAppLifecycle';
+import {FakeBackButton} from './FakeBackButton';
 import {FakeBilling} from './FakeBilling';
 import {FakeClock} from './FakeClock';
 import {FakeImageProcessor} from './FakeImageProcessor';
@@ -15,7 +16,9 @@ import {MemoryThumbnailStore} from './MemoryThumbnailStore';
 
 export function createFakeServices(overrides = {}) {
   return {
+    animation: {hasNativeDriver: false},
     appLifecycle: new FakeAppLifecycle(),
+    backButton: new FakeBackButton(),
     billing: new FakeBilling(),
     clock: new FakeClock(),
     imageProcessor: new FakeImageProcessor(),

@@ -29,6 +29,10 @@ body > div:not(#root) {
   * {
     scrollbar-width: none;
   }
+
+  input {
+    outline: none;
+  }
 }
 
 .framed main,

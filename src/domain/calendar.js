@@ -1,7 +1,7 @@
 // A date is a 'YYYY-MM-DD' string, so dates compare with < and >. All
 // arithmetic is in UTC, because Hermes caches the local time zone of `Date`.
 
-const MS_PER_MINUTE = 60 * 1000;
+export const MS_PER_MINUTE = 60 * 1000;
 export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 export const DAYS_PER_WEEK = 7;
 

@@ -1,6 +1,10 @@
-import {countDaysBetween, DAYS_PER_WEEK, MS_PER_DAY} from './calendar';
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+} from './calendar';
 
-const MS_PER_MINUTE = 60 * 1000;
 const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 
 function formatDateWith(date, options) {

@@ -1,16 +1,10 @@
 import {listDates} from './calendar';
+import {formatMatchesLeft} from './formatting';
 import {getDisplayedStreak, MAX_FREEZE_COUNT} from './game/streak';
 import {countRemainingMatches} from './quota';
 
 // Today, tomorrow, one day for each freeze, and the day that the streak lapses.
 const ENTRY_COUNT = MAX_FREEZE_COUNT + 3;
-
-function formatMatchesLeft(matchCount) {
-  if (matchCount === 0) {
-    return 'No matches left';
-  }
-  return matchCount === 1 ? '1 match left' : `${matchCount} matches left`;
-}
 
 /**
  * Returns what the widgets show on each date if the app is not opened again.
@@ -33,9 +27,7 @@ export function createWidgetSnapshot({
       dailyHouse: fragrance?.house ?? null,
       dailyColor: fragrance?.colorAffinity[0] ?? null,
       streak: getDisplayedStreak(streak, {date, utcOffsetMinutes}),
-      matchesLeft: isPro
-        ? 'Unlimited matches'
-        : formatMatchesLeft(countRemainingMatches(quota, date)),
+      matchesLeft: formatMatchesLeft(countRemainingMatches(quota, date), isPro),
     };
   });
   return {entries};

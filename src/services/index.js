@@ -1,4 +1,5 @@
 import {createAppLifecycle} from './appLifecycle';
+import {createBackButton} from './backButton';
 import {createBilling} from './billing';
 import {createClock} from './clock';
 import {createImageProcessor} from './imageProcessor';
@@ -16,7 +17,9 @@ import {createWidgetBridge} from './widgetBridge';
 export function createNativeServices() {
   const network = createNetwork();
   return {
+    animation: {hasNativeDriver: true},
     appLifecycle: createAppLifecycle(),
+    backButton: createBackButton(),
     billing: createBilling({network}),
     clock: createClock(),
     imageProcessor: createImageProcessor(),

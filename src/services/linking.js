@@ -4,7 +4,6 @@ export function createLinking() {
   return {
     openUrl: url => Linking.openURL(url),
     openSettings: () => Linking.openSettings(),
-    getInitialUrl: () => Linking.getInitialURL(),
 
     subscribeToUrls(listener) {
       const subscription = Linking.addEventListener('url', ({url}) =>

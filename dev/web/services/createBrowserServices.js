@@ -1,5 +1,4 @@
 import {createFakeServices} from '../../fakes/createFakeServices';
-import {FakeBackButton} from '../../fakes/FakeBackButton';
 import {FakeBilling} from '../../fakes/FakeBilling';
 import {BrowserClock} from './BrowserClock';
 import {BrowserImageProcessor} from './BrowserImageProcessor';
@@ -15,8 +14,6 @@ export function createBrowserServices() {
   const clock = new BrowserClock();
 
   return createFakeServices({
-    animation: {hasNativeDriver: false},
-    backButton: new FakeBackButton(),
     billing: new FakeBilling({storage: new BrowserStorage('store:'), clock}),
     clock,
     imageProcessor: new BrowserImageProcessor(),

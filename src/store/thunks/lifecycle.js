@@ -1,6 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import {installRegistered} from '../events';
-import {deduplicateTask, ignoreError} from '../promises';
+import {deduplicateTask} from '../promises';
 import {selectHasReadFailure, selectIsReady} from '../selectors/session';
 import {appActivated} from '../slices/session';
 import {applyEntitlement, checkEntitlement} from './billing';
@@ -8,9 +8,6 @@ import {startDayTimer, syncClock, updateToday} from './clock';
 import {deleteOrphanedThumbnails, deleteTemporaryFiles} from './files';
 import {awardBadges} from './game';
 import {checkNotificationPermission} from './settings';
-
-// After the first screen has rendered, and before a photo can be picked.
-const MODEL_PRELOAD_DELAY_MS = 1500;
 
 function readStorage() {
   return (dispatch, getState, {runtime}) =>
@@ -50,18 +47,13 @@ const handleForeground = () => (dispatch, getState) => {
 /** Resolves when the stored state is read. It waits for no other service. */
 export function startApp() {
   return async (dispatch, getState, {services, runtime}) => {
-    const {appLifecycle, billing, sceneModel} = services;
-    const preloadTimer = setTimeout(
-      () => sceneModel.loadModel().catch(ignoreError),
-      MODEL_PRELOAD_DELAY_MS,
-    );
+    const {appLifecycle, billing} = services;
     runtime.cleanupCallbacks.push(
       appLifecycle.subscribeToForeground(() => dispatch(handleForeground())),
       billing.subscribeToEntitlement(entitlement =>
         dispatch(applyEntitlement(entitlement)),
       ),
       dispatch(startDayTimer()),
-      () => clearTimeout(preloadTimer),
       () => runtime.persistor.cancelRetry(),
     );
 

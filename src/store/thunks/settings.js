@@ -55,12 +55,14 @@ export function checkNotificationPermission() {
   };
 }
 
-/** Has no effect if `preferences` leave fewer than MIN_CANDIDATE_COUNT fragrances. */
+/** Returns false and has no effect if `preferences` leave fewer than MIN_CANDIDATE_COUNT fragrances. */
 export const setPreferences = preferences => dispatch => {
   const candidates = filterByPreferences(FRAGRANCES, preferences);
-  if (candidates.length >= MIN_CANDIDATE_COUNT) {
+  const isAccepted = candidates.length >= MIN_CANDIDATE_COUNT;
+  if (isAccepted) {
     dispatch(preferencesChanged(preferences));
   }
+  return isAccepted;
 };
 
 /** Keeps Pro, the spent matches and the settings. */
