@@ -66,6 +66,7 @@ export function BottomSheet({title, onClose, children}) {
       navigationBarTranslucent
       statusBarTranslucent
       aria-label={title}
+      testID="bottom-sheet"
       onRequestClose={closeSheet}>
       <GestureHandlerRootView
         style={[styles.root, {paddingTop: insets.top + GUTTER}]}>

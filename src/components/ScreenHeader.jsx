@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {TOUCH_TARGET} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {TextButton} from './TextButton';
 
 /** A stack screen's bar. `isModal` shows Close in place of Back. */
 export function ScreenHeader({
@@ -39,6 +40,16 @@ export function ScreenHeader({
   );
 }
 
+export function HeaderTextButton(buttonProps) {
+  return (
+    <TextButton
+      textVariant="bodyStrong"
+      style={styles.textButton}
+      {...buttonProps}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
@@ -47,5 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
   },
   title: {flex: 1},
+  textButton: {paddingHorizontal: 8},
   trailing: {minWidth: TOUCH_TARGET},
 });

@@ -8,10 +8,14 @@ export function TextButton({
   icon,
   color = 'primary',
   textVariant = 'captionStrong',
+  style,
   ...touchableProps
 }) {
   return (
-    <Touchable aria-label={label} style={styles.button} {...touchableProps}>
+    <Touchable
+      aria-label={label}
+      style={[styles.button, style]}
+      {...touchableProps}>
       {icon && <Icon name={icon} size={19} color={color} />}
       <AppText variant={textVariant} color={color}>
         {label}

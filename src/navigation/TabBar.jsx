@@ -7,10 +7,10 @@ import {Touchable} from '../components/Touchable';
 import {useTheme} from '../theme';
 
 const TAB_ICONS = {
-  Home: {icon: 'home-variant-outline', selectedIcon: 'home-variant'},
-  Atlas: {icon: 'compass-outline', selectedIcon: 'compass'},
-  Wardrobe: {icon: 'wardrobe-outline', selectedIcon: 'wardrobe'},
-  Passport: {icon: 'book-account-outline', selectedIcon: 'book-account'},
+  Home: 'home-variant-outline',
+  Atlas: 'compass-outline',
+  Wardrobe: 'hanger',
+  Passport: 'passport',
 };
 
 /** Celebrations appear here, so that they wait until the user has left Results or Detail. */
@@ -30,7 +30,7 @@ export function TabBar({state, navigation, insets}) {
         {state.routes.map(({key, name}, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'primary' : 'textMuted';
-          const {icon, selectedIcon} = TAB_ICONS[name];
+
           return (
             <Touchable
               key={key}
@@ -39,11 +39,12 @@ export function TabBar({state, navigation, insets}) {
               aria-selected={isSelected}
               style={styles.tab}
               onPress={() => navigation.navigate(name)}>
-              <Icon
-                name={isSelected ? selectedIcon : icon}
-                size={24}
-                color={color}
-              />
+              {isSelected && (
+                <View
+                  style={[styles.indicator, {backgroundColor: colors.primary}]}
+                />
+              )}
+              <Icon name={TAB_ICONS[name]} size={24} color={color} />
               <AppText variant="tabLabel" color={color} numberOfLines={1}>
                 {name}
               </AppText>
@@ -57,5 +58,12 @@ export function TabBar({state, navigation, insets}) {
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', borderTopWidth: 1},
+  indicator: {
+    position: 'absolute',
+    top: -1,
+    width: 32,
+    height: 3,
+    borderRadius: 2,
+  },
   tab: {flex: 1, alignItems: 'center', gap: 1, paddingTop: 8, paddingBottom: 3},
 });

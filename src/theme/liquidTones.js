@@ -17,7 +17,7 @@ function computeLiquidTones(color) {
     formatHex({mode: 'oklch', l: toneLightness, c: toneChroma, h});
 
   return {
-    light: createTone(Math.min(deepLightness + 0.28, 0.92), chroma * 0.7),
+    light: createTone(Math.min(deepLightness + 0.24, 0.9), chroma * 0.7),
     deep: createTone(deepLightness, chroma),
     glass: createTone(Math.min(deepLightness + 0.5, 0.95), chroma * 0.25),
     lightBackdrop: [

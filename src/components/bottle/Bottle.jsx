@@ -60,7 +60,7 @@ export function Bottle({design, height, isSimplified = false}) {
           <LinearGradient id={`${id}liquid`} x1="0" y1="0" x2="0" y2="1">
             <Stop offset={HEADSPACE} stopColor={light} stopOpacity={0} />
             <Stop offset={HEADSPACE + 0.002} stopColor={light} />
-            <Stop offset={1} stopColor={deep} />
+            <Stop offset={0.88} stopColor={deep} />
           </LinearGradient>
           <LinearGradient id={`${id}cap`}>{renderStops(finish)}</LinearGradient>
           <LinearGradient id={`${id}gloss`}>

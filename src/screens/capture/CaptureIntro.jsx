@@ -7,7 +7,7 @@ import {ILLUSTRATIONS} from '../../theme/illustrations';
 
 function ExamplePhoto({illustration, style}) {
   const {colors} = useTheme();
-  const height = Math.min(useSafeAreaFrame().height * 0.21, 190);
+  const height = Math.min(useSafeAreaFrame().height * 0.195, 180);
 
   return (
     <View

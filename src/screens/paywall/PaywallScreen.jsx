@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
 import {LightStatusBar} from '../../components/LightStatusBar';
 import {Notice} from '../../components/Notice';
 import {Screen, ScreenBody, ScreenFooter} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {TextButton} from '../../components/TextButton';
+import {HeaderTextButton, ScreenHeader} from '../../components/ScreenHeader';
 import {describePlan} from '../../domain/planText';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
@@ -72,10 +72,10 @@ export function PaywallScreen({navigation, route}) {
       <LightStatusBar />
       <View style={[styles.header, {paddingTop: insets.top}]}>
         <ScreenHeader isModal color="onHero">
-          <TextButton
+          <HeaderTextButton
             label={isRestoring ? 'Restoring…' : 'Restore'}
             color="onHero"
-            textVariant="bodyStrong"
+
             disabled={isRestoring || isPurchasing}
             onPress={startRestore}
           />
@@ -85,9 +85,10 @@ export function PaywallScreen({navigation, route}) {
         <PaywallHero reason={route.params.reason} />
         {status === 'loading' && <PlanListPlaceholder />}
         {status === 'unavailable' && (
-          <Notice
+          <EmptyState
+            isAnnounced
             icon="store-alert-outline"
-            title="The store isn't available."
+            title="The store isn't available"
             message="Check your connection and try again. Tincture's free features keep working."
           />
         )}
@@ -132,6 +133,6 @@ export function PaywallScreen({navigation, route}) {
 }
 
 const styles = StyleSheet.create({
-  header: {paddingRight: 8, backgroundColor: HERO_GRADIENT[0]},
+  header: {backgroundColor: HERO_GRADIENT[0]},
   body: {paddingTop: 0, paddingBottom: 12},
 });

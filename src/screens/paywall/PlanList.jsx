@@ -6,7 +6,7 @@ import {describePlan, PLANS} from '../../domain/planText';
 import {useLoopingValue} from '../../hooks/useMotion';
 import {RADIUS, useTheme} from '../../theme';
 
-const PLAN_HEIGHT = 68;
+const PLAN_HEIGHT = 62;
 const SHIMMER_DURATION_MS = 1200;
 
 export function PlanList({products, selectedId, isDisabled, onSelect}) {

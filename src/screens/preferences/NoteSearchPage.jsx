@@ -6,9 +6,8 @@ import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {RadioMark} from '../../components/RadioCard';
 import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
+import {HeaderTextButton, ScreenHeader} from '../../components/ScreenHeader';
 import {SearchField} from '../../components/SearchField';
-import {TextButton} from '../../components/TextButton';
 import {Touchable} from '../../components/Touchable';
 import {getNote} from '../../data/notes';
 import {searchNotes} from '../../domain/search';
@@ -39,7 +38,7 @@ export function NoteSearchPage({avoidedNotes, status, onToggleNote, onClose}) {
   return (
     <Screen>
       <ScreenHeader title="Notes to avoid" onBack={onClose}>
-        <TextButton label="Done" onPress={onClose} />
+        <HeaderTextButton label="Done" onPress={onClose} />
       </ScreenHeader>
       {status}
       <View style={[styles.gutters, styles.search]}>

@@ -4,9 +4,8 @@ import {ChipButton} from '../../components/Chip';
 import {ChipGroup} from '../../components/ChipGroup';
 import {AppText} from '../../components/AppText';
 import {Screen, ScreenBody, ScreenFooter} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
+import {HeaderTextButton, ScreenHeader} from '../../components/ScreenHeader';
 import {Section} from '../../components/Section';
-import {TextButton} from '../../components/TextButton';
 import {REGIONS} from '../../data/taxonomy';
 import {
   DEFAULT_PREFERENCES,
@@ -53,7 +52,7 @@ export function PreferencesScreen({navigation}) {
     <Screen>
       <ScreenHeader title="Match preferences">
         {hasActivePreferences(preferences) && (
-          <TextButton
+          <HeaderTextButton
             label="Clear"
             onPress={() => changePreferences(DEFAULT_PREFERENCES)}
           />

@@ -35,7 +35,7 @@ function BlurredCard({rank, bottleColor}) {
             <FeGaussianBlur stdDeviation="6" />
           </Filter>
         </Defs>
-        <G filter={`url(#${filterId})`}>
+        <G opacity={0.75} filter={`url(#${filterId})`}>
           <Rect
             width="104"
             height="112"

@@ -41,7 +41,7 @@ export function SettingsScreen({navigation}) {
             <ListRowButton
               icon="palette-outline"
               title="Retake the quiz"
-              subtitle={`You are ${archetype.name}. Your progress is kept.`}
+              subtitle={`${archetype.name} · Progress is kept`}
               onPress={() => navigation.navigate('Quiz')}
             />
           </Card>

@@ -14,6 +14,8 @@ import {RADIUS, RAISED_SHADOW} from '../../theme';
 import {ShareCard} from './ShareCard';
 
 const IMAGE_WIDTH_PX = 1080;
+// On iOS, some ways of closing the share sheet never settle its promise.
+const MAX_BUSY_DURATION_MS = 5000;
 
 export function ShareScreen({route}) {
   const {fragranceId, match} = route.params;
@@ -30,6 +32,10 @@ export function ShareScreen({route}) {
 
   async function shareCard() {
     setIsSharing(true);
+    const busyTimer = setTimeout(
+      () => setIsSharing(false),
+      MAX_BUSY_DURATION_MS,
+    );
     try {
       await sharing.shareView(cardRef, {
         width: IMAGE_WIDTH_PX,
@@ -40,6 +46,7 @@ export function ShareScreen({route}) {
     } catch {
       dispatch(showToast("Couldn't share the card. Please try again."));
     }
+    clearTimeout(busyTimer);
     setIsSharing(false);
   }
 

@@ -156,7 +156,7 @@ export const LANDSCAPES = {
   winter: {
     background: ['#7F9CC9', '#E3EEF8'],
     layers: [
-      createFill('#B5C8E4', 'M-10 120L46 52L92 108L118 76L170 124Z'),
+      createFill('#6F8BB8', 'M-10 120L46 52L92 108L118 76L170 124Z'),
       createFill('#FFFFFF', 'M46 52L62 72L52 69L45 77L38 69L30 72Z'),
       createFill('#E8F0FA', drawHill(116, 10)),
       createFill('#27525A', drawPine(112, 128, 58), drawPine(140, 126, 38)),

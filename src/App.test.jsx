@@ -1,0 +1,79 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+import {createFakeServices} from '../dev/fakes/createFakeServices';
+import {
+  createUserServices,
+  emitEvent,
+  pressButton,
+  pressControl,
+  renderApp,
+  renderHome,
+} from '../dev/testing/renderApp';
+
+test("a widget's link opens Home from any screen", async () => {
+  const {linking} = await renderHome({photoNames: ['beach']});
+  await pressControl('tab', 'Wardrobe');
+  await pressButton('Scan a photo');
+
+  await emitEvent(() => linking.emitUrl('tincture://home'));
+
+  expect(screen.getByRole('tab', {name: 'Home'})).toBeSelected();
+});
+
+test("a widget's link does not bypass the quiz", async () => {
+  const {linking} = await renderApp(createFakeServices());
+
+  await emitEvent(() => linking.emitUrl('tincture://home'));
+
+  expect(screen.getByText('1 of 6')).toBeOnTheScreen();
+});
+
+test('Retry on the storage banner restores the stored data', async () => {
+  const services = await createUserServices({photoNames: ['beach']});
+  const getItem = jest
+    .spyOn(services.storage, 'getItem')
+    .mockRejectedValue(new Error('Read failed'));
+  await renderApp(services);
+  getItem.mockRestore();
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('2 matches left')).toBeOnTheScreen();
+});
+
+test('a render error shows a screen that leads back to Home', async () => {
+  const {locale} = await renderHome();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  locale.uses24HourClock = () => {
+    throw new Error('Render failed');
+  };
+  await pressButton('Settings');
+  consoleError.mockRestore();
+
+  await pressButton('Back to Home');
+
+  expect(screen.getByText('3 matches left')).toBeOnTheScreen();
+});
+
+test("Android's back button closes a sheet", async () => {
+  await renderHome();
+  await pressButton('Settings');
+  await pressButton('Reset progress');
+
+  await emitEvent(() =>
+    fireEvent(screen.getByTestId('bottom-sheet'), 'requestClose'),
+  );
+
+  expect(screen.queryByText('Reset your progress?')).toBeNull();
+});
+
+test('a toast is announced to the screen reader', async () => {
+  await renderHome();
+  await pressButton('Settings');
+
+  await pressButton('Restore purchases');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'No purchases to restore',
+  );
+});

@@ -1,0 +1,70 @@
+import {screen} from '@testing-library/react-native';
+import {createFakeServices} from '../../../dev/fakes/createFakeServices';
+import {
+  emitEvent,
+  pressButton,
+  pressControl,
+  renderApp,
+  renderHome,
+} from '../../../dev/testing/renderApp';
+
+const VOYAGER_OPTIONS = [
+  'By the sea',
+  'Seaside',
+  'Summer',
+  'Within a hug',
+  'No preference',
+  'Fresh linen',
+];
+
+async function answerQuestions(optionLabels) {
+  for (const label of optionLabels) {
+    await pressControl('radio', label);
+    await pressButton('Continue');
+  }
+}
+
+test('Continue is disabled until an option is selected', async () => {
+  await renderApp(createFakeServices());
+
+  expect(screen.getByRole('button', {name: 'Continue'})).toBeDisabled();
+});
+
+test('six answers show the archetype', async () => {
+  await renderApp(createFakeServices());
+
+  await answerQuestions(VOYAGER_OPTIONS);
+
+  expect(screen.getByRole('heading', {name: 'The Voyager'})).toBeOnTheScreen();
+});
+
+test('the archetype leads to Home', async () => {
+  await renderApp(createFakeServices());
+  await answerQuestions(VOYAGER_OPTIONS);
+
+  await pressButton('Start exploring');
+
+  expect(screen.getByText('3 matches left')).toBeOnTheScreen();
+});
+
+test("Android's back button shows the previous question with its answer", async () => {
+  const {backButton} = await renderApp(createFakeServices());
+  await answerQuestions(['In a garden']);
+
+  await emitEvent(() => backButton.emitPress());
+
+  expect(screen.getByRole('radio', {name: 'In a garden'})).toBeChecked();
+});
+
+test('a retake changes the archetype and keeps the XP', async () => {
+  await renderHome({photoNames: ['beach']});
+  await pressButton('Settings');
+  await pressButton(/^Retake the quiz/);
+
+  await answerQuestions(VOYAGER_OPTIONS);
+  await pressButton('Keep exploring');
+  await pressControl('tab', 'Passport');
+
+  expect(screen.getByText('The Voyager')).toBeOnTheScreen();
+  expect(screen.getByText('70 XP')).toBeOnTheScreen();
+});

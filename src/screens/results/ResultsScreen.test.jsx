@@ -1,0 +1,98 @@
+import {screen} from '@testing-library/react-native';
+import {
+  emitEvent,
+  pressButton,
+  pressControl,
+  renderHome,
+} from '../../../dev/testing/renderApp';
+import {FRAGRANCES} from '../../data/catalog';
+
+async function renderResults(options) {
+  const services = await renderHome({photoNames: ['forest'], ...options});
+  await pressButton(/^Open scan/);
+  return services;
+}
+
+function getMatchLabels() {
+  return screen
+    .getAllByLabelText(/ by .*, Vibe Score/)
+    .map(element => element.props.accessibilityLabel);
+}
+
+test('a free user sees three matches and two locked cards', async () => {
+  await renderResults();
+
+  expect(getMatchLabels()).toHaveLength(3);
+  expect(screen.getAllByLabelText(/^Match [45], locked/)).toHaveLength(2);
+});
+
+test('the names of locked matches are not in the view tree', async () => {
+  const {billing} = await renderResults({isPro: true});
+  const lockedNames = getMatchLabels()
+    .slice(3)
+    .map(label => label.split(' by ')[0]);
+
+  await emitEvent(() => billing.expireEntitlement());
+
+  expect(
+    lockedNames.map(name =>
+      screen.queryByText(name, {includeHiddenElements: true}),
+    ),
+  ).toEqual([null, null]);
+});
+
+test('a free user has no rematch chips', async () => {
+  await renderResults();
+
+  expect(screen.queryByText('Rematch mood')).toBeNull();
+});
+
+test('a rematch shows other matches', async () => {
+  await renderResults({isPro: true});
+  const originalLabels = getMatchLabels();
+
+  await pressControl('radio', 'Cozy');
+
+  expect(screen.getByRole('heading', {name: /& Cozy/})).toBeOnTheScreen();
+  expect(getMatchLabels()).not.toEqual(originalLabels);
+});
+
+test('Original undoes a rematch', async () => {
+  await renderResults({isPro: true});
+  const originalLabels = getMatchLabels();
+  await pressControl('radio', 'Cozy');
+
+  await pressControl('radio', 'Original');
+
+  expect(getMatchLabels()).toEqual(originalLabels);
+});
+
+test('Save marks the card as saved', async () => {
+  await renderResults();
+
+  await pressButton(/^Save /);
+
+  expect(screen.getAllByRole('button', {name: /^Saved /})).toHaveLength(1);
+});
+
+test('From your Wardrobe has an empty state', async () => {
+  await renderResults();
+
+  await pressButton(/^From your Wardrobe/);
+
+  expect(screen.getByText('Nothing saved yet')).toBeOnTheScreen();
+});
+
+test('From your Wardrobe ranks the saved fragrances by score', async () => {
+  await renderResults({savedIds: FRAGRANCES.slice(0, 4).map(({id}) => id)});
+
+  await pressButton(/^From your Wardrobe/);
+
+  const scores = screen
+    .getAllByTestId('wardrobe-match')
+    .map(row =>
+      Number(row.props.accessibilityLabel.match(/Vibe Score (\d+)/)[1]),
+    );
+  expect(scores).toHaveLength(4);
+  expect(scores).toEqual([...scores].sort((first, second) => second - first));
+});
