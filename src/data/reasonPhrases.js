@@ -1,38 +1,59 @@
-/** Synonyms for each axis. Every list has the same length, and no word is in two axes. */
+/** Synonyms for each axis, plainest first. Every list has the same length, and no word is in two axes. */
 export const AXIS_WORDS = {
   warmth: {
-    adjectives: ['warm', 'cozy', 'glowing', 'inviting', 'snug', 'comforting'],
-    nouns: ['warmth', 'coziness', 'glow', 'comfort', 'soft heat', 'warm heart'],
+    adjectives: ['warm', 'cozy', 'inviting', 'mellow', 'comforting', 'glowing'],
+    nouns: [
+      'warmth',
+      'glow',
+      'comfort',
+      'coziness',
+      'gentle heat',
+      'mellowness',
+    ],
   },
   brightness: {
-    adjectives: ['bright', 'luminous', 'airy', 'radiant', 'light', 'clear'],
+    adjectives: ['bright', 'luminous', 'airy', 'radiant', 'clear', 'light'],
     nouns: [
       'brightness',
-      'light',
-      'airiness',
-      'radiance',
       'lightness',
+      'radiance',
       'clarity',
+      'airiness',
+      'light',
     ],
   },
   saturation: {
-    adjectives: ['vivid', 'rich', 'bold', 'lush', 'vibrant', 'intense'],
-    nouns: ['richness', 'depth', 'boldness', 'intensity', 'vibrancy', 'drama'],
+    adjectives: ['vivid', 'rich', 'lush', 'expressive', 'vibrant', 'bold'],
+    nouns: [
+      'vibrancy',
+      'richness',
+      'depth',
+      'character',
+      'lushness',
+      'boldness',
+    ],
   },
   calm: {
-    adjectives: ['calm', 'serene', 'unhurried', 'quiet', 'relaxed', 'peaceful'],
-    nouns: ['calm', 'serenity', 'ease', 'stillness', 'composure', 'peace'],
+    adjectives: [
+      'calm',
+      'relaxed',
+      'serene',
+      'unhurried',
+      'easygoing',
+      'quiet',
+    ],
+    nouns: ['calm', 'ease', 'serenity', 'composure', 'softness', 'stillness'],
   },
   energy: {
     adjectives: [
-      'lively',
       'energetic',
+      'lively',
       'spirited',
       'upbeat',
       'brisk',
       'dynamic',
     ],
-    nouns: ['energy', 'spark', 'spirit', 'verve', 'vitality', 'liveliness'],
+    nouns: ['energy', 'spark', 'spirit', 'vitality', 'verve', 'liveliness'],
   },
   elegance: {
     adjectives: [
@@ -43,7 +64,7 @@ export const AXIS_WORDS = {
       'sleek',
       'graceful',
     ],
-    nouns: ['elegance', 'polish', 'refinement', 'poise', 'finesse', 'grace'],
+    nouns: ['elegance', 'polish', 'poise', 'refinement', 'finesse', 'grace'],
   },
 };
 
@@ -59,23 +80,23 @@ export const REASON_TEMPLATES = {
     'Picks up your {color}, with the same {nouns}.',
     'Your {color} as a scent: {adjectives}.',
     'All the {nouns} of your {color}, bottled.',
-    'As {adjectives} as the {color} in your shot.',
-    'Turns your {color} into something {adjectives}.',
-    'Carries the {nouns} of that {color}.',
+    'The {color} in your shot has the same {nouns}.',
+    'Just as {adjectives} as your {color} tones.',
+    'Carries the {nouns} of your {color} tones.',
     'Smells the way your {color} looks: {adjectives}.',
-    'Takes its {nouns} straight from your {color}.',
+    'Mirrors the {nouns} in your shades of {color}.',
   ],
-  // The qualities belong to the photo as a whole.
+  // The color matches, but the qualities come from the rest of the photo or from a rematch.
   shared: [
-    '{adjectives} like your photo, down to the {color}.',
-    'Picks up your {color}, and the {nouns} around it.',
     '{adjectives}, with a nod to the {color} in your photo.',
-    'Bottles your photo’s {nouns}, {color} and all.',
-    'As {adjectives} as your shot, and made for {color}.',
+    'Picks up your {color} and wraps it in {nouns}.',
+    '{adjectives}, and made for your {color} tones.',
+    'Pairs the {color} in your shot with {nouns}.',
     'Echoes your {color} and keeps things {adjectives}.',
-    'Shares your photo’s {nouns}, and its {color}.',
     '{adjectives}, and right at home beside your {color}.',
-    '{nouns} to go with the {color} in your shot.',
+    'Meets your {color} tones with {nouns}.',
+    'Turns your {color} into something {adjectives}.',
+    '{nouns} to go with the {color} in your photo.',
   ],
   // The fragrance has little in common with the photo.
   loose: [
@@ -95,7 +116,7 @@ export const REASON_TEMPLATES = {
 export const NOTE_CLAUSES = {
   warmth: {verb: 'bring', object: 'the warmth'},
   brightness: {verb: 'let', object: 'the light in'},
-  saturation: {verb: 'give', object: 'it richness'},
+  saturation: {verb: 'make', object: 'it vivid'},
   calm: {verb: 'keep', object: 'it calm'},
   energy: {verb: 'add', object: 'the spark'},
   elegance: {verb: 'lend', object: 'the polish'},

@@ -12,7 +12,7 @@ export const PALETTE_SIZE = 5;
 // subject just enough that a small garment gets a swatch of its own.
 const SUBJECT_SHARE = 0.25;
 // Swatches closer than this distance look like one color.
-const MIN_SWATCH_DISTANCE = 3;
+const MIN_SWATCH_DISTANCE = 1.5;
 const CHROMA_COMPRESSION = {gain: 1.4, halfGainChroma: 80};
 
 function removeNearDuplicates(colors) {

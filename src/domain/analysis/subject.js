@@ -29,7 +29,8 @@ function computeSkinDiscount(bin) {
   );
 }
 
-function computeSalience(color) {
+/** Returns how much more a color draws the eye than a gray does. */
+export function computeSalience(color) {
   return 1 + getChroma(color) / DOUBLE_WEIGHT_CHROMA;
 }
 

@@ -2,6 +2,8 @@ import {getNote} from '../../data/notes';
 import {NOTE_CLAUSES, PROPER_NOUNS} from '../../data/reasonPhrases';
 import {capitalizeSentence} from './text';
 
+// Between near equals, a note of the main family says more about the scent.
+const MAIN_FAMILY_BONUS = 0.15;
 // Matches "aldehydes" and "red berries", but not "iris", "lotus" or "moss".
 const PLURAL_PATTERN = /[^isu]s$/;
 
@@ -15,10 +17,15 @@ function formatPredicate(noteName, axis) {
   return `${verb}${PLURAL_PATTERN.test(noteName) ? '' : 's'} ${object}`;
 }
 
-function findStrongestNote({topNotes, heartNotes, baseNotes}, axis) {
-  return [...topNotes, ...heartNotes, ...baseNotes].sort(
-    (first, second) => getNote(second).vibe[axis] - getNote(first).vibe[axis],
-  )[0];
+function findStrongestNote({families, topNotes, heartNotes, baseNotes}, axis) {
+  const noteNames = [...baseNotes, ...heartNotes, ...topNotes];
+  const scores = noteNames
+    .map(getNote)
+    .map(
+      ({family, vibe}) =>
+        vibe[axis] + (family === families[0] ? MAIN_FAMILY_BONUS : 0),
+    );
+  return noteNames[scores.indexOf(Math.max(...scores))];
 }
 
 /** Returns one sentence that names, for each of two axes, the note that contributes most to it. */

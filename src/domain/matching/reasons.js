@@ -2,13 +2,16 @@ import {AXIS_WORDS, REASON_TEMPLATES} from '../../data/reasonPhrases';
 import {computeHeat, convertHexToLab, getChroma} from '../analysis/color';
 import {getColorName} from '../analysis/colorNames';
 import {getTemperature} from '../analysis/mood';
+import {computeSalience} from '../analysis/subject';
 import {sortAxes} from '../analysis/vibeVector';
 import {computeSwatchSimilarities, createSwatches} from './colorOverlap';
 import {capitalizeSentence} from './text';
 
 const MAX_REASON_LENGTH = 72;
 // A swatch of less weight is background or skin, and is never named.
-const MIN_NAMED_WEIGHT = 0.08;
+const MIN_NAMED_WEIGHT = 0.12;
+// Discounts the color that the previous card named.
+const REPEATED_COLOR_FACTOR = 0.4;
 // Below either value a reason admits that the match is loose.
 const MIN_SHARED_VALUE = 0.3;
 const MIN_COLOR_SIMILARITY = 0.4;
@@ -31,27 +34,27 @@ const VARIANTS_PER_TEMPLATE = 2 * WORD_COUNT ** 2;
 // From one card to the next, the template and both words change.
 const CARD_STRIDE = VARIANTS_PER_TEMPLATE + WORD_COUNT + 1;
 
-function findMatchedSwatch(swatches, colorAffinity) {
+/** Prefers a large, colorful swatch among those close to the fragrance; with none, the largest. */
+function findMatchedSwatch(swatches, colorAffinity, previousColorName) {
   const similarities = computeSwatchSimilarities(swatches, colorAffinity);
-  // Squaring prefers a close color to one that is only large.
-  const scores = similarities.map(
-    (similarity, index) => similarity ** 2 * swatches[index].weight,
-  );
-  const bestIndex = scores.indexOf(Math.max(...scores));
-  return {swatch: swatches[bestIndex], similarity: similarities[bestIndex]};
+  const scores = swatches.map(({color, name, weight}, index) => {
+    if (similarities[index] < MIN_COLOR_SIMILARITY) {
+      return 0;
+    }
+    const repeatFactor = name === previousColorName ? REPEATED_COLOR_FACTOR : 1;
+    return similarities[index] * weight * computeSalience(color) * repeatFactor;
+  });
+  const bestScore = Math.max(...scores);
+  return {...swatches[scores.indexOf(bestScore)], isClose: bestScore > 0};
 }
 
 /** Returns what a photo and a fragrance share, and the templates that are true of it. */
-function findSharedTraits(features, swatches, {vibeVector, colorAffinity}) {
+function findSharedTraits(features, vibeVector, swatch) {
   const getSharedValue = axis => Math.min(features[axis], vibeVector[axis]);
   const axes = sortAxes(getSharedValue).slice(0, 2);
-  const {swatch, similarity} = findMatchedSwatch(swatches, colorAffinity);
 
   let templates = REASON_TEMPLATES.shared;
-  if (
-    getSharedValue(axes[1]) < MIN_SHARED_VALUE ||
-    similarity < MIN_COLOR_SIMILARITY
-  ) {
+  if (getSharedValue(axes[1]) < MIN_SHARED_VALUE || !swatch.isClose) {
     templates = REASON_TEMPLATES.loose;
   } else if (axes.every(axis => COLOR_PREDICATES[axis](swatch.color))) {
     templates = REASON_TEMPLATES.simile;
@@ -110,17 +113,22 @@ export function explainMatches(analysis, fragrances) {
       color: convertHexToLab(swatch.hex),
       name: getColorName(swatch.hex),
     }));
-  // Seeded by the palette, so that successive scans open with different wording.
-  const seed = parseInt(analysis.paletteHex[0].slice(1), 16);
+  // The palette picks the first template, so that successive scans read differently.
+  const firstVariantIndex =
+    parseInt(analysis.paletteHex[0].slice(1), 16) * VARIANTS_PER_TEMPLATE;
   const usedReasons = new Set();
-  return fragrances.map((fragrance, index) => {
-    const traits = findSharedTraits(analysis.features, swatches, fragrance);
-    const reason = findUnusedReason(
-      traits,
-      seed + index * CARD_STRIDE,
-      usedReasons,
+  let previousColorName;
+  return fragrances.map(({vibeVector, colorAffinity}, index) => {
+    const swatch = findMatchedSwatch(
+      swatches,
+      colorAffinity,
+      previousColorName,
     );
+    const traits = findSharedTraits(analysis.features, vibeVector, swatch);
+    const variantIndex = firstVariantIndex + index * CARD_STRIDE;
+    const reason = findUnusedReason(traits, variantIndex, usedReasons);
     usedReasons.add(reason);
+    previousColorName = swatch.name;
     return {reason, axes: traits.axes};
   });
 }

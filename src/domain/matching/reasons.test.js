@@ -74,6 +74,16 @@ test('a reason skips a color that is hardly part of the subject', () => {
   expect(reason).toContain('azure');
 });
 
+test('adjacent cards name different colors when both match', () => {
+  const paletteHex = ['#C0664A', '#D98E24'];
+  const fragrance = createFragrance({colorAffinity: paletteHex});
+  const [first, second] = explainMatches(
+    createAnalysis({paletteHex, paletteWeights: [0.6, 0.4]}),
+    [fragrance, fragrance],
+  );
+  expect(`${first.reason} ${second.reason}`).toMatch(/terracotta.+amber/);
+});
+
 test('a color with both qualities gets a simile', () => {
   expect(explainMatch().reason).toMatch(
     createTemplatePattern(REASON_TEMPLATES.simile),

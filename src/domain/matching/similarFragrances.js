@@ -1,7 +1,7 @@
 import {computeCosineSimilarity} from '../analysis/vibeVector';
 
 const SIMILARITY_WEIGHTS = {vibe: 0.4, families: 0.3, notes: 0.3};
-const MIN_SIMILARITY = 0.6;
+const MIN_SIMILARITY = 0.65;
 
 function listNotes({topNotes, heartNotes, baseNotes}) {
   return [...topNotes, ...heartNotes, ...baseNotes];
