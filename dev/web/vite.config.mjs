@@ -13,8 +13,9 @@ export default defineConfig(({mode}) => ({
   server: {host: '127.0.0.1', port: 5173, strictPort: true},
   preview: {host: '127.0.0.1'},
   build: {
-    outDir: '../../build/preview',
+    outDir: `../../build/preview-${mode}`,
+    minify: mode === 'production',
     emptyOutDir: true,
-    chunkSizeWarningLimit: 3000,
+    chunkSizeWarningLimit: 5000,
   },
 }));

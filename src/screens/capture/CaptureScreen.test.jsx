@@ -89,6 +89,7 @@ test.each([
   sceneModel.loadModel = loadModel;
 
   await scanPickedPhoto();
+  await advanceTime(3000);
 
   expect(screen.getAllByTestId('match-card')).toHaveLength(3);
 });

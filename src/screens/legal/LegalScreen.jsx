@@ -10,7 +10,7 @@ export function LegalScreen({route}) {
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <ScreenBody hasBottomInset>
+      <ScreenBody hasBottomInset tabIndex={0}>
         <AppText variant="headline" color="primary">
           {summary}
         </AppText>
