@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useStartScan} from '../hooks/useStartScan';
 import {claimQuest} from '../store';
 import {AppText} from './AppText';
@@ -10,10 +11,11 @@ import {ProgressBar} from './ProgressBar';
 import {Touchable} from './Touchable';
 
 function QuestSummary({quest}) {
+  const isLargeText = useIsLargeText();
   const isClaimed = quest.state === 'claimed';
 
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, isLargeText && styles.wideSummary]}>
       <IconCircle name={isClaimed ? 'check' : quest.icon} />
       <View style={styles.progress}>
         <AppText
@@ -92,5 +94,6 @@ const styles = StyleSheet.create({
     gap: 12,
     minHeight: 44,
   },
+  wideSummary: {flexBasis: 220},
   progress: {flex: 1, gap: 6},
 });

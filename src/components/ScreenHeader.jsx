@@ -30,7 +30,7 @@ export function ScreenHeader({
             role="heading"
             variant="heading"
             color={color}
-            numberOfLines={1}>
+            numberOfLines={2}>
             {title}
           </AppText>
         )}

@@ -1,5 +1,11 @@
 import {useState} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  FlatList,
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {FragranceTile, getTileHeight} from '../../components/FragranceTile';
@@ -17,6 +23,7 @@ const INITIAL_ROW_COUNT = 3;
 const getIndexKey = (_, index) => String(index);
 
 export function AtlasGrid({
+  ref,
   fragrances,
   collection,
   header,
@@ -36,6 +43,7 @@ export function AtlasGrid({
   return (
     <FlatList
       key={columnCount}
+      ref={ref}
       testID="atlas-grid"
       data={fragrances}
       numColumns={columnCount}
@@ -48,7 +56,7 @@ export function AtlasGrid({
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {IconButton} from '../../components/IconButton';
@@ -17,6 +17,7 @@ import {HintSheet} from './HintSheet';
 export function AtlasScreen({navigation}) {
   const dispatch = useDispatch();
   const collection = useSelector(selectCollection);
+  const gridRef = useRef(null);
   const [filter, setFilter] = useState(DEFAULT_ATLAS_FILTER);
   const [isSearching, setIsSearching] = useState(false);
   const [hintFragrance, setHintFragrance] = useState(null);
@@ -41,8 +42,13 @@ export function AtlasScreen({navigation}) {
     [collection, navigation],
   );
 
+  function scrollToTop() {
+    gridRef.current.scrollToOffset({offset: 0, animated: false});
+  }
+
   // A search covers the whole collection and hides the filters, to leave room above the keyboard.
   function toggleSearch() {
+    scrollToTop();
     setIsSearching(!isSearching);
     setFilter({...DEFAULT_ATLAS_FILTER, isCollectedOnly: !isSearching});
   }
@@ -51,6 +57,7 @@ export function AtlasScreen({navigation}) {
     if (filter.query === '') {
       dispatch(recordActivity({type: 'searchAtlas'}));
     }
+    scrollToTop();
     changeFilter({query});
   }
 
@@ -75,6 +82,7 @@ export function AtlasScreen({navigation}) {
         </View>
       )}
       <AtlasGrid
+        ref={gridRef}
         fragrances={shownFragrances}
         collection={collection}
         header={

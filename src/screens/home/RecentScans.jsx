@@ -71,6 +71,6 @@ export function RecentScans() {
 }
 
 const styles = StyleSheet.create({
-  scan: {width: THUMBNAIL_SIZE},
+  scan: {minWidth: THUMBNAIL_SIZE},
   mood: {marginTop: 6},
 });

@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {Bottle} from '../../components/bottle/Bottle';
 import {Gradient} from '../../components/Gradient';
 import {Icon} from '../../components/Icon';
 import {Sparkles} from '../../components/Sparkles';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {FAMILY_STYLES, GUTTER, HERO_GRADIENT} from '../../theme';
 
 const HEADLINES = {
@@ -26,7 +26,7 @@ const BOTTLE_DESIGN = {
 };
 
 export function PaywallHero({reason}) {
-  const {height} = useSafeAreaFrame();
+  const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
 
   return (
@@ -38,27 +38,30 @@ export function PaywallHero({reason}) {
         </AppText>
         <AppText
           role="heading"
-          variant="display"
+          variant={isShortScreen ? 'title' : 'display'}
           color="onHero"
           style={styles.headline}>
           {HEADLINES[reason]}
         </AppText>
-        {BENEFITS.map(benefit => (
-          <View key={benefit} style={styles.benefit}>
-            <Icon name="check" size={18} color="heroHighlight" />
-            <AppText color="onHero" style={styles.benefitText}>
-              {benefit}
-            </AppText>
-          </View>
-        ))}
+        {isShortScreen ? (
+          <AppText variant="caption" color="onHero">
+            {BENEFITS.join(' · ')}
+          </AppText>
+        ) : (
+          BENEFITS.map(benefit => (
+            <View key={benefit} style={styles.benefit}>
+              <Icon name="check" size={18} color="heroHighlight" />
+              <AppText color="onHero" style={styles.benefitText}>
+                {benefit}
+              </AppText>
+            </View>
+          ))
+        )}
       </View>
       {!isLargeText && (
         <View>
           <Sparkles />
-          <Bottle
-            design={BOTTLE_DESIGN}
-            height={Math.min(height * 0.22, 200)}
-          />
+          <Bottle design={BOTTLE_DESIGN} height={isShortScreen ? 96 : 184} />
         </View>
       )}
     </View>
@@ -71,7 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginHorizontal: -GUTTER,
     paddingHorizontal: GUTTER,
-    paddingBottom: 24,
+    paddingBottom: 20,
     backgroundColor: HERO_GRADIENT[1],
   },
   text: {flex: 1, gap: 6},

@@ -11,8 +11,7 @@ export function PurchaseTerms({product}) {
     <View>
       {product && (
         <AppText isCentered variant="footnote" color="textMuted">
-          {describePlan(product).terms} Without Pro, you get one free match a
-          day.
+          {describePlan(product).terms} Tincture also works without Pro.
         </AppText>
       )}
       <View style={styles.links}>

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Divider} from '../../components/Divider';
 import {EmptyState} from '../../components/EmptyState';
@@ -53,7 +53,7 @@ export function NoteSearchPage({avoidedNotes, status, onToggleNote, onClose}) {
         data={searchNotes(query)}
         keyExtractor={noteName => noteName}
         windowSize={3}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{paddingBottom: insets.bottom}}
         ItemSeparatorComponent={Divider}

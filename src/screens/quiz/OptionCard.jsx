@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {RadioCard, RadioMark} from '../../components/RadioCard';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {OptionPicture} from './OptionPicture';
 
 // The height of everything on the page except the two rows of pictures.
@@ -11,6 +12,7 @@ const MAX_PICTURE_HEIGHT = 180;
 
 export function OptionCard({option, isSelected, onPress}) {
   const {height} = useSafeAreaFrame();
+  const isLargeText = useIsLargeText();
   const availableHeight = (height - PAGE_CHROME_HEIGHT) / 2;
   const pictureHeight = Math.min(
     Math.max(availableHeight, MIN_PICTURE_HEIGHT),
@@ -21,7 +23,7 @@ export function OptionCard({option, isSelected, onPress}) {
     <RadioCard
       label={option.label}
       isSelected={isSelected}
-      style={styles.card}
+      style={isLargeText ? styles.wideCard : styles.card}
       onPress={onPress}>
       <OptionPicture optionId={option.id} height={pictureHeight} />
       <View style={styles.caption}>
@@ -36,6 +38,7 @@ export function OptionCard({option, isSelected, onPress}) {
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, flexBasis: '40%'},
+  wideCard: {width: '100%'},
   caption: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import {Screen, ScreenBody, ScreenFooter} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {QUIZ_QUESTIONS} from '../../data/quiz';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {GUTTER} from '../../theme';
 import {OptionCard} from './OptionCard';
 
@@ -18,6 +19,7 @@ export function QuestionPage({
   onContinue,
 }) {
   const {id, eyebrow, prompt, options} = QUIZ_QUESTIONS[questionIndex];
+  const isShortScreen = useIsShortScreen();
   const position = `${questionIndex + 1} of ${QUIZ_QUESTIONS.length}`;
   useAnnouncement(`Question ${position}. ${prompt}`);
 
@@ -45,7 +47,9 @@ export function QuestionPage({
           <AppText variant="eyebrow" color="accent">
             {eyebrow}
           </AppText>
-          <AppText role="heading" variant="display">
+          <AppText
+            role="heading"
+            variant={isShortScreen ? 'headline' : 'display'}>
             {prompt}
           </AppText>
         </View>

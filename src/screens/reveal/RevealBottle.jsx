@@ -15,6 +15,8 @@ import {Sparkles} from '../../components/Sparkles';
 import {useMotion} from '../../hooks/useMotion';
 import {DURATION_MS, getLiquidTones, PROGRESS_GRADIENT} from '../../theme';
 
+// The height of everything on the screen except the bottle.
+const PAGE_CHROME_HEIGHT = 390;
 const SHAKE_DURATION_MS = 700;
 const SHAKE_ANGLES = ['0deg', '0deg', '-5deg', '6deg', '-8deg', '8deg', '0deg'];
 
@@ -33,7 +35,10 @@ export function RevealBottle({fragrance, onUnseal}) {
   const {createTiming} = useMotion();
   const shake = useAnimatedValue(0);
   const fill = useAnimatedValue(0);
-  const height = Math.min(useSafeAreaFrame().height * 0.4, 350);
+  const height = Math.min(
+    Math.max(useSafeAreaFrame().height - PAGE_CHROME_HEIGHT, 120),
+    340,
+  );
   const design = getBottleDesign(fragrance);
   const rotate = shake.interpolate({
     inputRange: [...SHAKE_ANGLES.keys()],

@@ -14,7 +14,7 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 
-const ACTION_WIDTH = 88;
+const ACTION_WIDTH = 96;
 const FULL_SWIPE_DISTANCE = 220;
 const ACCESSIBILITY_ACTIONS = [{name: 'delete', label: 'Delete'}];
 
