@@ -12,7 +12,7 @@ function createVibe(warmth, brightness, saturation, calm, energy, elegance) {
  */
 export const FAMILY_PROFILES = {
   citrus: {
-    vibe: createVibe(0.55, 0.95, 0.6, 0.3, 0.75, 0.25),
+    vibe: createVibe(0.65, 0.95, 0.7, 0.3, 0.7, 0.2),
     signatureColor: '#F4D03F',
     palettes: [
       ['#F08A24', '#F6B93B', '#F3E3C2'],
@@ -56,7 +56,7 @@ export const FAMILY_PROFILES = {
       ['#0E131C', '#1F2A40', '#4A5568'],
       ['#0E1A1E', '#24403F', '#587470'],
       ['#1A2A44', '#3D5A7C', '#8E9AA8'],
-      ['#2F363D', '#5F6A73', '#9AA5AE'],
+      ['#262E36', '#4C5862', '#8794A0'],
       ['#34365A', '#6C70A0', '#B3B6D0'],
       ['#121A33', '#23386A', '#56709F'],
       ['#4A5A52', '#82928A', '#B9C4C0'],
@@ -97,9 +97,9 @@ export const FAMILY_PROFILES = {
     vibe: createVibe(0.95, 0.5, 0.75, 0.35, 0.25, 0.15),
     signatureColor: '#C48A4E',
     palettes: [
-      ['#3B1E10', '#8A4A22', '#F0E2CC'],
-      ['#4A2018', '#93402C', '#E8D5BC'],
-      ['#9A5B20', '#D99A40', '#F2DDB0'],
+      ['#3B1E10', '#9A6238', '#F3E7D3'],
+      ['#4A2018', '#A8382C', '#EFDDC8'],
+      ['#A86A28', '#D99A40', '#F5E6C4'],
       ['#C48A5E', '#E8B9A0', '#F6E6D8'],
     ],
   },
@@ -176,7 +176,7 @@ export const FAMILY_RANK_WEIGHTS = [1, 0.25, 0.12, 0.06];
 export const TIER_WEIGHTS = {topNotes: 0.3, heartNotes: 0.35, baseNotes: 0.35};
 
 /** The weights of the family profiles and of the notes in a vector. */
-export const BLEND_WEIGHTS = {families: 0.6, notes: 0.4};
+export const BLEND_WEIGHTS = {families: 0.65, notes: 0.35};
 
 /** Offsets to the blend, averaged over a record's seasons: cold-weather scents are warmer and darker. */
 export const SEASON_OFFSETS = {

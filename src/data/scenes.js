@@ -43,7 +43,7 @@ export const SCENES = {
   mountain: createScene('Mountains', 0.4, [0.2, 0.4, 0.35, 0.7, 0.55, 0.5]),
   night: createScene('Night', 0.3, [0.4, 0.15, 0.45, 0.5, 0.5, 0.65]),
   snow: createScene('Snow', 0.5, [0.05, 0.7, 0.35, 0.7, 0.5, 0.35]),
-  sunset: createScene('Sunset', 0.4, [0.85, 0.3, 0.7, 0.45, 0.3, 0.6]),
+  sunset: createScene('Sunset', 0.4, [0.8, 0.3, 0.8, 0.4, 0.35, 0.6]),
   workspace: createScene('Workspace', 0.3, [0.4, 0.35, 0.25, 0.7, 0.4, 0.55]),
 };
 
