@@ -1,8 +1,9 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 import {useTheme} from '../theme';
 
 /** A decorative glyph. `color` is a theme color token. */
-export function Icon({name, size = 20, color = 'text'}) {
+export const Icon = memo(function Icon({name, size = 20, color = 'text'}) {
   const {colors} = useTheme();
 
   return (
@@ -13,4 +14,4 @@ export function Icon({name, size = 20, color = 'text'}) {
       color={colors[color]}
     />
   );
-}
+});

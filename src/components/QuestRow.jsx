@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {useIsLargeText} from '../hooks/useIsLargeText';
@@ -29,7 +30,7 @@ function QuestSummary({quest}) {
   );
 }
 
-export function QuestRow({quest}) {
+export const QuestRow = memo(function QuestRow(quest) {
   const {id, title, destination, progress, target, state, xpReward} = quest;
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -74,7 +75,7 @@ export function QuestRow({quest}) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

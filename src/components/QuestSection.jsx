@@ -46,7 +46,7 @@ export function QuestSection({period}) {
         {quests.map((quest, index) => (
           <Fragment key={quest.id}>
             {index > 0 && <Divider />}
-            <QuestRow quest={quest} />
+            <QuestRow {...quest} />
           </Fragment>
         ))}
       </Card>

@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {useThumbnailUri} from '../hooks/useThumbnailUri';
 import {RADIUS} from '../theme';
 import {PaletteBar} from './PaletteBar';
 
 /** The scan's photo. Its palette lies underneath, and shows when the file is missing. */
-export function ScanThumbnail({scan, size}) {
+export const ScanThumbnail = memo(function ScanThumbnail({scan, size}) {
   const uri = useThumbnailUri(scan.thumbnailPath);
 
   return (
@@ -21,7 +22,7 @@ export function ScanThumbnail({scan, size}) {
       {uri && <Image source={{uri}} style={StyleSheet.absoluteFill} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {borderRadius: RADIUS.card, overflow: 'hidden'},

@@ -12,3 +12,8 @@ export function getFragrance(id) {
   );
   return fragrancesById.get(id);
 }
+
+/** The distinct notes of all three tiers, from top to base. */
+export function listNotes({topNotes, heartNotes, baseNotes}) {
+  return [...new Set([...topNotes, ...heartNotes, ...baseNotes])];
+}

@@ -54,6 +54,7 @@ export function filterAtlas(
       ...searchFragrances(collected, query),
       ...sortByGroup(locked),
     ],
+    groupName: [region, family].filter(Boolean).join(' '),
     collectedCount: collected.length,
     totalCount: group.length,
   };

@@ -7,12 +7,30 @@ import {
 
 const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 
-function formatDateWith(date, options) {
-  return new Date(date).toLocaleDateString('en-US', {
-    ...options,
-    timeZone: 'UTC',
-  });
-}
+// Not Intl, which takes milliseconds for each date, and Home formats a dozen at launch.
+const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+const MONTH_NAMES = [
+  'Jan',
+  'Feb',
+  'Mar',
+  'Apr',
+  'May',
+  'Jun',
+  'Jul',
+  'Aug',
+  'Sep',
+  'Oct',
+  'Nov',
+  'Dec',
+];
 
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -37,15 +55,16 @@ export function formatMatchesLeft(matchCount, isPro) {
 
 /** `date` is YYYY-MM-DD, here and below. */
 export function formatWeekday(date) {
-  return formatDateWith(date, {weekday: 'long'});
+  return WEEKDAY_NAMES[new Date(date).getUTCDay()];
+}
+
+function formatMonthAndDay(date) {
+  const [, month, day] = date.split('-').map(Number);
+  return `${MONTH_NAMES[month - 1]} ${day}`;
 }
 
 export function formatFullDate(date) {
-  return formatDateWith(date, {
-    month: 'short',
-    day: 'numeric',
-    year: 'numeric',
-  });
+  return `${formatMonthAndDay(date)}, ${date.slice(0, 4)}`;
 }
 
 export function formatRelativeDate(date, today) {
@@ -60,9 +79,7 @@ export function formatRelativeDate(date, today) {
     return formatWeekday(date);
   }
   const isSameYear = date.slice(0, 4) === today.slice(0, 4);
-  return isSameYear
-    ? formatDateWith(date, {month: 'short', day: 'numeric'})
-    : formatFullDate(date);
+  return isSameYear ? formatMonthAndDay(date) : formatFullDate(date);
 }
 
 /** Days count today as one, so that Saturday reads "2 days left" of the week. */

@@ -98,6 +98,13 @@ export function searchFragrances(fragrances, query) {
   return searchItems(fragrances, query, createFragranceEntry);
 }
 
+/** Does ahead of time the work that the first search of `fragrances` would do. */
+export function indexFragrances(fragrances) {
+  fragrances.forEach(fragrance =>
+    getSearchEntry(fragrance, createFragranceEntry),
+  );
+}
+
 /** Returns note names, matched and ordered as in `searchFragrances`. */
 export function searchNotes(query) {
   return searchItems(NOTE_NAMES, query, createSearchEntry);

@@ -12,7 +12,7 @@ export function AtlasFilters({filter, groupProgress, onChange}) {
   const {region, family, isCollectedOnly} = filter;
   const {total, regions, families, countToNextBadge} =
     useSelector(selectAtlasProgress);
-  const groupName = capitalizeText([region, family].filter(Boolean).join(' '));
+  const groupName = capitalizeText(groupProgress.groupName);
 
   return (
     <View>

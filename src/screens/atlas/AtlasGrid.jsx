@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {
   FlatList,
   Keyboard,
@@ -39,11 +39,30 @@ export function AtlasGrid({
     (width - 2 * GUTTER - (columnCount - 1) * COLUMN_GAP) / columnCount,
   );
   const rowHeight = getTileHeight(tileWidth, fontScale) + ROW_GAP;
+  const rowStyle = useMemo(
+    () => ({height: rowHeight, gap: COLUMN_GAP}),
+    [rowHeight],
+  );
 
+  const renderTile = useCallback(
+    ({item}) => (
+      <FragranceTile
+        fragrance={item}
+        width={tileWidth}
+        isLocked={!collection[item.id]}
+        isNew={collection[item.id]?.date === today}
+        onPress={onSelectFragrance}
+      />
+    ),
+    [collection, onSelectFragrance, tileWidth, today],
+  );
+
+  // With `strictMode`, a change of the header does not render the rows again.
   return (
     <FlatList
       key={columnCount}
       ref={ref}
+      strictMode
       testID="atlas-grid"
       data={fragrances}
       numColumns={columnCount}
@@ -56,7 +75,6 @@ export function AtlasGrid({
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
-      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View
@@ -67,22 +85,14 @@ export function AtlasGrid({
         </View>
       }
       ListEmptyComponent={emptyState}
-      columnWrapperStyle={[styles.row, {height: rowHeight}]}
+      columnWrapperStyle={rowStyle}
       contentContainerStyle={styles.content}
-      renderItem={({item}) => (
-        <FragranceTile
-          fragrance={item}
-          width={tileWidth}
-          isLocked={!collection[item.id]}
-          isNew={collection[item.id]?.date === today}
-          onPress={onSelectFragrance}
-        />
-      )}
+      renderItem={renderTile}
+      onScrollBeginDrag={Keyboard.dismiss}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: GUTTER},
-  row: {gap: COLUMN_GAP},
 });

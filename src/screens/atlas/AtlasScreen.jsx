@@ -1,4 +1,11 @@
-import {useCallback, useMemo, useRef, useState} from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {IconButton} from '../../components/IconButton';
@@ -7,6 +14,7 @@ import {SearchField} from '../../components/SearchField';
 import {TabHeader} from '../../components/TabHeader';
 import {FRAGRANCES} from '../../data/catalog';
 import {DEFAULT_ATLAS_FILTER, filterAtlas} from '../../domain/atlasFilter';
+import {indexFragrances} from '../../domain/search';
 import {recordActivity, selectCollection} from '../../store';
 import {GUTTER} from '../../theme';
 import {AtlasEmptyState} from './AtlasEmptyState';
@@ -21,10 +29,18 @@ export function AtlasScreen({navigation}) {
   const [filter, setFilter] = useState(DEFAULT_ATLAS_FILTER);
   const [isSearching, setIsSearching] = useState(false);
   const [hintFragrance, setHintFragrance] = useState(null);
+  // The tapped chip or the typed letter shows first, and the grid follows.
+  const gridFilter = useDeferredValue(filter);
   const {shownFragrances, ...groupProgress} = useMemo(
-    () => filterAtlas(FRAGRANCES, collection, filter),
-    [collection, filter],
+    () => filterAtlas(FRAGRANCES, collection, gridFilter),
+    [collection, gridFilter],
   );
+
+  useEffect(() => {
+    // Runs while the keyboard opens, so that the first keystroke does not wait for it.
+    const timer = isSearching && setTimeout(indexFragrances, 0, FRAGRANCES);
+    return () => clearTimeout(timer);
+  }, [isSearching]);
 
   const changeFilter = useCallback(
     change => setFilter(current => ({...current, ...change})),
@@ -81,28 +97,30 @@ export function AtlasScreen({navigation}) {
           />
         </View>
       )}
-      <AtlasGrid
-        ref={gridRef}
-        fragrances={shownFragrances}
-        collection={collection}
-        header={
-          !isSearching && (
-            <AtlasFilters
-              filter={filter}
-              groupProgress={groupProgress}
-              onChange={changeFilter}
+      <View aria-busy={gridFilter !== filter} style={styles.grid}>
+        <AtlasGrid
+          ref={gridRef}
+          fragrances={shownFragrances}
+          collection={collection}
+          header={
+            !isSearching && (
+              <AtlasFilters
+                filter={filter}
+                groupProgress={groupProgress}
+                onChange={changeFilter}
+              />
+            )
+          }
+          emptyState={
+            <AtlasEmptyState
+              isSearching={isSearching}
+              isGroupEmpty={groupProgress.totalCount === 0}
+              onClear={() => setFilter(DEFAULT_ATLAS_FILTER)}
             />
-          )
-        }
-        emptyState={
-          <AtlasEmptyState
-            isSearching={isSearching}
-            isGroupEmpty={groupProgress.totalCount === 0}
-            onClear={() => setFilter(DEFAULT_ATLAS_FILTER)}
-          />
-        }
-        onSelectFragrance={openFragrance}
-      />
+          }
+          onSelectFragrance={openFragrance}
+        />
+      </View>
       {hintFragrance && (
         <HintSheet
           fragrance={hintFragrance}
@@ -115,5 +133,6 @@ export function AtlasScreen({navigation}) {
 
 const styles = StyleSheet.create({
   searchButton: {marginRight: -8},
+  grid: {flex: 1},
   search: {paddingHorizontal: GUTTER, paddingBottom: 12},
 });

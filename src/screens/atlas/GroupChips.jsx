@@ -12,6 +12,36 @@ const FILTERS = {
   family: {allLabel: 'All families', activityType: 'filterFamily'},
 };
 
+/** A null `group` is the chip that clears the filter. */
+const GroupChip = memo(function GroupChip({
+  filterKey,
+  group,
+  label,
+  isSelected,
+  onChange,
+}) {
+  const dispatch = useDispatch();
+
+  function selectGroup() {
+    onChange({[filterKey]: group});
+    if (group !== null) {
+      dispatch(
+        recordActivity({type: FILTERS[filterKey].activityType, key: group}),
+      );
+    }
+  }
+
+  return (
+    <ChipButton
+      role="radio"
+      label={label}
+      dotColor={FAMILY_STYLES[group]?.color}
+      isSelected={isSelected}
+      onPress={selectGroup}
+    />
+  );
+});
+
 /** One chip for each region or family, with its progress. */
 export const GroupChips = memo(function GroupChips({
   filterKey,
@@ -19,35 +49,29 @@ export const GroupChips = memo(function GroupChips({
   selectedGroup,
   onChange,
 }) {
-  const dispatch = useDispatch();
-  const {allLabel, activityType} = FILTERS[filterKey];
-
-  function selectGroup(group) {
-    onChange({[filterKey]: group});
-    dispatch(recordActivity({type: activityType, key: group}));
-  }
+  const chips = [
+    {group: null, label: FILTERS[filterKey].allLabel},
+    ...Object.entries(progressByGroup).map(
+      ([group, {collectedCount, totalCount}]) => ({
+        group,
+        label: `${capitalizeText(group)} ${collectedCount}/${totalCount}`,
+      }),
+    ),
+  ];
 
   return (
     <View role="radiogroup" aria-label={capitalizeText(filterKey)}>
       <Carousel>
-        <ChipButton
-          role="radio"
-          label={allLabel}
-          isSelected={selectedGroup === null}
-          onPress={() => onChange({[filterKey]: null})}
-        />
-        {Object.entries(progressByGroup).map(
-          ([group, {collectedCount, totalCount}]) => (
-            <ChipButton
-              key={group}
-              role="radio"
-              label={`${capitalizeText(group)} ${collectedCount}/${totalCount}`}
-              dotColor={FAMILY_STYLES[group]?.color}
-              isSelected={group === selectedGroup}
-              onPress={() => selectGroup(group)}
-            />
-          ),
-        )}
+        {chips.map(({group, label}) => (
+          <GroupChip
+            key={group}
+            filterKey={filterKey}
+            group={group}
+            label={label}
+            isSelected={group === selectedGroup}
+            onChange={onChange}
+          />
+        ))}
       </Carousel>
     </View>
   );

@@ -5,6 +5,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {BottlePanel} from '../../components/bottle/BottlePanel';
+import {DeferredContent} from '../../components/DeferredContent';
 import {Screen, ScreenBody} from '../../components/Screen';
 import {getFragrance} from '../../data/catalog';
 import {useFocusActivity} from '../../hooks/useFocusActivity';
@@ -53,12 +54,14 @@ export function DetailScreen({navigation, route}) {
         <FragranceFacts fragrance={fragrance} />
         {match && <MatchExplanation fragrance={fragrance} match={match} />}
         <NotesSection fragrance={fragrance} onSelectNote={setOpenNoteName} />
-        <SeasonSection fragrance={fragrance} />
-        <ShopSection fragrance={fragrance} />
-        <SimilarSection
-          fragrance={fragrance}
-          onSelectFragrance={openFragrance}
-        />
+        <DeferredContent>
+          <SeasonSection fragrance={fragrance} />
+          <ShopSection fragrance={fragrance} />
+          <SimilarSection
+            fragrance={fragrance}
+            onSelectFragrance={openFragrance}
+          />
+        </DeferredContent>
       </ScreenBody>
       <DetailFooter fragranceId={fragranceId} match={match} />
       {openNoteName && (

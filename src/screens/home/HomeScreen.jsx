@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {DeferredContent} from '../../components/DeferredContent';
 import {IconButton} from '../../components/IconButton';
 import {QuestSection} from '../../components/QuestSection';
 import {Screen, ScreenBody} from '../../components/Screen';
@@ -26,7 +27,9 @@ export function HomeScreen({navigation}) {
         <StreakNotice />
         <StreakCard />
         <QuestSection period="daily" />
-        <RecentScans />
+        <DeferredContent>
+          <RecentScans />
+        </DeferredContent>
       </ScreenBody>
     </Screen>
   );

@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {
   advanceTime,
-  emitEvent,
   pressButton,
   pressControl,
   renderHome,
