@@ -3,11 +3,8 @@ import SCENE_LABELS from '../../src/data/sceneLabels.json';
 /** Classifies every photo as `sceneLabel`. */
 export class FakeSceneModel {
   sceneLabel = 'other';
-  isLoaded = false;
 
-  async loadModel() {
-    this.isLoaded = true;
-  }
+  async loadModel() {}
 
   async classifyScene() {
     await this.loadModel();

@@ -43,11 +43,9 @@ export function clampDate(date, maxDate) {
   return date !== null && date > maxDate ? maxDate : date;
 }
 
-/** The game's date never goes back past a date that granted or spent something. */
-export function getToday(deviceDate, maxRecordedDate) {
-  return maxRecordedDate !== null && maxRecordedDate > deviceDate
-    ? maxRecordedDate
-    : deviceDate;
+/** `otherDate` may be null. */
+export function getLaterDate(date, otherDate) {
+  return otherDate !== null && otherDate > date ? otherDate : date;
 }
 
 export function isRecordedDateImplausible(deviceDate, maxRecordedDate) {

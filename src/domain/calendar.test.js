@@ -6,7 +6,7 @@ import {
   getEndOfDate,
   getLocalDate,
   getTimestampAtLocalTime,
-  getToday,
+  getLaterDate,
   getWeekStart,
   isRecordedDateImplausible,
   listDates,
@@ -52,9 +52,9 @@ test.each([
   ['2027-06-06', '2027-06-07'],
   ['2027-06-08', '2027-06-08'],
 ])(
-  'getToday on 7 June with maxRecordedDate %s is %s',
+  'getLaterDate on 7 June with maxRecordedDate %s is %s',
   (maxRecordedDate, expected) => {
-    expect(getToday('2027-06-07', maxRecordedDate)).toBe(expected);
+    expect(getLaterDate('2027-06-07', maxRecordedDate)).toBe(expected);
   },
 );
 

@@ -54,6 +54,7 @@ export {
 } from './selectors/scans';
 export {
   selectHasReadFailure,
+  selectIsProfileRead,
   selectIsReady,
   selectToast,
   selectToday,

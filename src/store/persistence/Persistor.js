@@ -1,7 +1,7 @@
 import {ignoreError, withTimeout} from '../promises';
 import {slicesRead} from '../slices/hydration';
 import {showToast} from '../slices/toast';
-import {readSlice} from './readSlice';
+import {getBackupKey, readSlice} from './readSlice';
 import {getStorageKey, STORED_SLICE_NAMES, STORED_SLICES} from './storedSlices';
 
 export const READ_TIMEOUT_MS = 5000;
@@ -45,6 +45,14 @@ export class Persistor {
       }),
     );
     this.store.dispatch(slicesRead(values));
+  }
+
+  /** Empties the backup keys in the next write, because they can hold the user's data. */
+  clearBackups() {
+    for (const name of STORED_SLICE_NAMES) {
+      this.pendingBackups[name] = {[getBackupKey(getStorageKey(name))]: ''};
+    }
+    this.rewriteSlices(STORED_SLICE_NAMES);
   }
 
   cancelRetry() {

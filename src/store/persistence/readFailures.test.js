@@ -7,9 +7,11 @@ import {FRAGRANCES} from '../../data/catalog';
 import {MS_PER_DAY} from '../../domain/calendar';
 import {
   completeQuiz,
+  resetProgress,
   retryStorageRead,
   selectHasReadFailure,
   selectIsSaved,
+  selectNextCelebration,
   selectStreak,
   setReminderTime,
 } from '../index';
@@ -195,4 +197,34 @@ describe('Retry applies what was done meanwhile to the stored value', () => {
       VERSION_1_DATA['progress.v1'].saveCount + 1,
     );
   });
+});
+
+test('a reveal pays nothing again while the daily scents are unreadable', async () => {
+  const app = await launchWithUnreadableKey('dailyScents.v1');
+  await app.revealScent();
+  expect(app.xp).toBe(VERSION_1_DATA['progress.v1'].xp);
+});
+
+test('a reset is refused while a key is unreadable', async () => {
+  const app = await launchWithUnreadableKey('scans.v1');
+  app.dispatch(resetProgress());
+  expect(app.xp).toBe(VERSION_1_DATA['progress.v1'].xp);
+});
+
+test('a reset empties the backup of a corrupt key', async () => {
+  const app = createVersion1Driver();
+  app.services.storage.values['scans.v1'] = '[{"truncated"';
+  await app.restartApp();
+  app.dispatch(resetProgress());
+  await app.advanceTime();
+  expect(app.services.storage.values['scans.v1.backup']).toBe('');
+});
+
+test('a stored celebration of an unknown badge is skipped', async () => {
+  const app = createVersion1Driver();
+  await app.restartWithStoredValue('progress.v1', {
+    ...VERSION_1_DATA['progress.v1'],
+    celebrations: [{id: 'badge:removed', type: 'badge', badgeId: 'removed'}],
+  });
+  expect(app.select(selectNextCelebration)).toBeNull();
 });

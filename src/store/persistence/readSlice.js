@@ -1,5 +1,9 @@
 import {getCurrentVersion, getStorageKey} from './storedSlices';
 
+export function getBackupKey(key) {
+  return `${key}.backup`;
+}
+
 function getDefaultValue({reducer}) {
   return reducer(undefined, {type: 'persistence/getDefaultValue'});
 }
@@ -27,7 +31,7 @@ export async function readSlice(storage, name, definition) {
       } catch {
         return {
           value: getDefaultValue(definition),
-          backup: {[`${key}.backup`]: text},
+          backup: {[getBackupKey(key)]: text},
         };
       }
     }

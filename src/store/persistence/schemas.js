@@ -101,6 +101,7 @@ export const progressSchema = z.object({
   moodScanCounts: z.record(string, count),
   claimedQuestCounts: z.object({daily: count, weekly: count}),
   earnedBadges: z.record(string, date),
+  recentRewards: z.array(z.object({id: string, date})),
   celebrations: z.array(
     z.discriminatedUnion('type', [
       z.object({id: string, type: z.literal('badge'), badgeId: string}),

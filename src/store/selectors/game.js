@@ -1,3 +1,4 @@
+import BADGES from '../../data/badges.json';
 import {FRAGRANCES} from '../../data/catalog';
 import {
   computeBadgeMetrics,
@@ -66,5 +67,8 @@ export const selectBadges = createSelector(
   getBadgesWithProgress,
 );
 
+const isKnownCelebration = ({type, badgeId}) =>
+  type !== 'badge' || BADGES.some(({id}) => id === badgeId);
+
 export const selectNextCelebration = state =>
-  state.progress.celebrations[0] ?? null;
+  state.progress.celebrations.find(isKnownCelebration) ?? null;

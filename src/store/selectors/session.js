@@ -6,6 +6,9 @@ export const selectHasReadFailure = state =>
 export const selectAreSlicesRead = (state, sliceNames) =>
   !state.hydration.unreadSliceNames.some(name => sliceNames.includes(name));
 
+export const selectIsProfileRead = state =>
+  selectAreSlicesRead(state, ['profile']);
+
 export const selectToast = state => state.toast.current;
 
 export const selectToday = state => state.session.today;

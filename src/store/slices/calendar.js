@@ -1,5 +1,5 @@
 import {createReducer, isAnyOf} from '@reduxjs/toolkit';
-import {clampDate, getToday} from '../../domain/calendar';
+import {clampDate, getLaterDate} from '../../domain/calendar';
 import {
   clockCorrected,
   clockMismatchChanged,
@@ -28,6 +28,6 @@ export const calendarReducer = createReducer(INITIAL_CALENDAR, builder =>
       clockMismatchDate: null,
     }))
     .addMatcher(isRewardedAction, (calendar, {payload: {date}}) => {
-      calendar.maxRecordedDate = getToday(date, calendar.maxRecordedDate);
+      calendar.maxRecordedDate = getLaterDate(date, calendar.maxRecordedDate);
     }),
 );

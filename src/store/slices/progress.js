@@ -20,7 +20,11 @@ const INITIAL_PROGRESS = {
   claimedQuestCounts: {daily: 0, weekly: 0},
   earnedBadges: {},
   celebrations: [],
+  recentRewards: [],
 };
+
+// More than a week's reveals and quests.
+const RECENT_REWARD_COUNT = 40;
 
 function addXp(progress, amount) {
   const celebration = createLevelCelebration(progress.xp, progress.xp + amount);
@@ -28,6 +32,21 @@ function addXp(progress, amount) {
   if (celebration) {
     progress.celebrations.push(celebration);
   }
+}
+
+/**
+ * Returns false for a reward that was paid already. The record stands beside the XP,
+ * so it holds when the scents or the quests are unreadable.
+ */
+function recordReward(progress, id, date) {
+  const {recentRewards} = progress;
+  if (recentRewards.some(reward => reward.id === id && reward.date === date)) {
+    return false;
+  }
+  progress.recentRewards = [...recentRewards, {id, date}].slice(
+    -RECENT_REWARD_COUNT,
+  );
+  return true;
 }
 
 export const progressReducer = createReducer(INITIAL_PROGRESS, builder =>
@@ -39,8 +58,10 @@ export const progressReducer = createReducer(INITIAL_PROGRESS, builder =>
       progress.moodScanCounts[moodAxis] += 1;
       addXp(progress, XP_REWARDS.scan);
     })
-    .addCase(dailyScentRevealed, progress => {
-      addXp(progress, XP_REWARDS.reveal);
+    .addCase(dailyScentRevealed, (progress, {payload}) => {
+      if (recordReward(progress, 'dailyScent', payload.date)) {
+        addXp(progress, XP_REWARDS.reveal);
+      }
     })
     .addCase(fragranceSaved, (progress, {payload}) => {
       if (payload.isFirstSave) {
@@ -49,9 +70,11 @@ export const progressReducer = createReducer(INITIAL_PROGRESS, builder =>
       }
     })
     .addCase(questClaimed, (progress, {payload}) => {
-      const {period} = payload.quest;
-      progress.claimedQuestCounts[period] += 1;
-      addXp(progress, XP_REWARDS.quest[period]);
+      const {period, periodStart, templateId} = payload.quest;
+      if (recordReward(progress, `${period}:${templateId}`, periodStart)) {
+        progress.claimedQuestCounts[period] += 1;
+        addXp(progress, XP_REWARDS.quest[period]);
+      }
     })
     .addCase(badgeEarned, (progress, {payload: {badgeId, date}}) => {
       if (!progress.earnedBadges[badgeId]) {
@@ -66,7 +89,11 @@ export const progressReducer = createReducer(INITIAL_PROGRESS, builder =>
         celebration => celebration.id !== payload,
       );
     })
-    .addCase(clockCorrected, ({earnedBadges}, {payload}) => {
+    .addCase(clockCorrected, (progress, {payload}) => {
+      const {earnedBadges, recentRewards} = progress;
+      progress.recentRewards = recentRewards.filter(
+        ({date}) => date <= payload.maxDate,
+      );
       for (const [badgeId, date] of Object.entries(earnedBadges)) {
         earnedBadges[badgeId] = clampDate(date, payload.maxDate);
       }

@@ -2,7 +2,7 @@ import {v4 as createUuid} from 'uuid';
 import {
   getEndOfDate,
   getLocalDate,
-  getToday,
+  getLaterDate,
   isRecordedDateImplausible,
 } from '../../domain/calendar';
 import {
@@ -49,7 +49,8 @@ export function updateToday() {
     dispatch(detectCorrectedClock(deviceDate));
 
     const {calendar, session} = getState();
-    const today = getToday(deviceDate, calendar.maxRecordedDate);
+    // The game's date never goes back past a date that granted or spent something.
+    const today = getLaterDate(deviceDate, calendar.maxRecordedDate);
     if (
       today !== session.today ||
       deviceDate !== session.deviceDate ||

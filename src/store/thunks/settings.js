@@ -11,6 +11,7 @@ import {
   reminderChanged,
 } from '../events';
 import {ignoreError} from '../promises';
+import {selectHasReadFailure} from '../selectors/session';
 import {selectReminder} from '../selectors/user';
 import {notificationPermissionChecked} from '../slices/session';
 import {showToast} from '../slices/toast';
@@ -19,6 +20,9 @@ import {deleteOrphanedThumbnails, deleteTemporaryFiles} from './files';
 
 const REMINDER_FAILURE_MESSAGE =
   "Couldn't turn on the reminder. Please try again.";
+
+const RESET_FAILURE_MESSAGE =
+  "Can't reset until all your data has loaded. Tap Retry first.";
 
 export const completeQuiz = quizAnswers =>
   quizCompleted({archetype: computeArchetype(quizAnswers), quizAnswers});
@@ -66,9 +70,17 @@ export const setPreferences = preferences => dispatch => {
 };
 
 /** Keeps Pro, the spent matches and the settings. */
-export const resetProgress = () => dispatch => {
-  dispatch(progressReset());
-  dispatch(syncClock());
-  dispatch(deleteOrphanedThumbnails());
-  dispatch(deleteTemporaryFiles());
-};
+export const resetProgress =
+  () =>
+  (dispatch, getState, {runtime}) => {
+    // An unread key cannot be written, so its data would survive the reset.
+    if (selectHasReadFailure(getState())) {
+      dispatch(showToast(RESET_FAILURE_MESSAGE));
+      return;
+    }
+    dispatch(progressReset());
+    runtime.persistor.clearBackups();
+    dispatch(syncClock());
+    dispatch(deleteOrphanedThumbnails());
+    dispatch(deleteTemporaryFiles());
+  };

@@ -10,6 +10,7 @@ import {
   selectUncollectedIds,
   selectWardrobeItems,
 } from '../selectors/collection';
+import {selectAreSlicesRead} from '../selectors/session';
 import {selectIsPro} from '../selectors/user';
 import {syncClock} from './clock';
 import {awardBadges} from './game';
@@ -38,7 +39,9 @@ export function saveFragrance({fragranceId, match = null}) {
           match,
         },
         newFragranceIds: selectUncollectedIds(state, [fragranceId]),
-        isFirstSave: !state.wardrobe.everSavedIds.includes(fragranceId),
+        isFirstSave:
+          selectAreSlicesRead(state, ['wardrobe']) &&
+          !state.wardrobe.everSavedIds.includes(fragranceId),
       }),
     );
     dispatch(awardBadges());
