@@ -67,6 +67,7 @@ module.exports = [
   {ignores: ['build/', 'ios/', 'android/', 'vendor/', 'test-results/']},
   ...reactNativeConfig,
   {
+    languageOptions: {globals: {performance: 'readonly'}},
     plugins: {import: importPlugin},
     settings: {
       'import/resolver': {node: {extensions: ['.js', '.jsx']}},

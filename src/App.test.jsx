@@ -73,7 +73,19 @@ test('a toast is announced to the screen reader', async () => {
 
   await pressButton('Restore purchases');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'No purchases to restore',
-  );
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith('No purchases to restore', {queue: true});
+});
+
+test("a widget's link closes an open sheet", async () => {
+  const {linking} = await renderHome();
+  await pressControl('tab', 'Atlas');
+  await pressButton(/^Not found yet/);
+
+  await emitEvent(() => linking.emitUrl('tincture://home'));
+
+  expect(
+    screen.queryByTestId('bottom-sheet', {includeHiddenElements: true}),
+  ).toBeNull();
 });

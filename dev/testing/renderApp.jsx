@@ -102,3 +102,11 @@ export async function scanPickedPhoto() {
   await pressButton('Choose from library');
   await pressButton('Find my scents');
 }
+
+/** Presses twice within a double tap's time. The second press goes to the button that `name` matches by then. */
+export async function doubleTapButton(name) {
+  for (const pauseMs of [100, SETTLE_DURATION_MS]) {
+    fireEvent.press(screen.getAllByRole('button', {name})[0]);
+    await advanceTime(pauseMs);
+  }
+}

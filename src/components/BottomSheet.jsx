@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {
   Animated,
@@ -21,7 +22,7 @@ import {useMotion} from '../hooks/useMotion';
 import {DURATION_MS, GUTTER, RADIUS, useTheme} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
-import {ToastHost} from './ToastHost';
+import {Toast} from './ToastHost';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
@@ -31,6 +32,7 @@ export function BottomSheet({title, onClose, children}) {
   const {colors} = useTheme();
   const {createTiming} = useMotion();
   const {height} = useSafeAreaFrame();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const translateY = useAnimatedValue(height);
   const scrimOpacity = translateY.interpolate({
@@ -41,6 +43,13 @@ export function BottomSheet({title, onClose, children}) {
   useEffect(() => {
     createTiming(translateY, 0, {duration: DURATION_MS.long}).start();
   }, [createTiming, translateY]);
+
+  // A Modal would stay above the next screen, such as Home after a widget's link.
+  useEffect(() => {
+    if (!isFocused) {
+      onClose();
+    }
+  }, [isFocused, onClose]);
 
   function closeSheet() {
     createTiming(translateY, height).start(() => onClose());
@@ -59,7 +68,7 @@ export function BottomSheet({title, onClose, children}) {
     },
   });
 
-  // A Modal is a separate native window, so it needs its own gesture root and toast host.
+  // A Modal is a separate native window, so it needs its own gesture root and toast.
   return (
     <Modal
       transparent
@@ -114,7 +123,7 @@ export function BottomSheet({title, onClose, children}) {
             {children}
           </ScrollView>
         </Animated.View>
-        <ToastHost />
+        <Toast />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useStartScan} from '../hooks/useStartScan';
-import {claimQuest} from '../store';
+import {claimQuest, selectDailyScent} from '../store';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {IconCircle} from './IconCircle';
@@ -34,7 +34,13 @@ export const QuestRow = memo(function QuestRow(quest) {
   const {id, title, destination, progress, target, state, xpReward} = quest;
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const route = useRoute();
   const startScan = useStartScan();
+  const isScentRevealed = useSelector(
+    appState => selectDailyScent(appState).revealed,
+  );
+  const hasDestination =
+    destination === 'Reveal' ? !isScentRevealed : destination !== route.name;
 
   function openDestination() {
     if (destination === 'Capture') {
@@ -48,6 +54,7 @@ export const QuestRow = memo(function QuestRow(quest) {
     return (
       <Touchable
         aria-label={`Quest: ${title}, ${progress} of ${target}`}
+        disabled={!hasDestination}
         style={styles.row}
         onPress={openDestination}>
         <QuestSummary quest={quest} />

@@ -1,10 +1,11 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, useTheme} from '../theme';
 
 /** A screen's root. With `isFullBleed` the content handles the top inset itself. */
 export function Screen({
   isFullBleed = false,
+  hasTextInput = false,
   background = 'background',
   children,
 }) {
@@ -18,7 +19,13 @@ export function Screen({
         {backgroundColor: colors[background]},
         !isFullBleed && {paddingTop: insets.top},
       ]}>
-      {children}
+      {hasTextInput ? (
+        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+          {children}
+        </KeyboardAvoidingView>
+      ) : (
+        children
+      )}
     </View>
   );
 }

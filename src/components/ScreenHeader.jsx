@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import {useGoBack} from '../hooks/useGoBack';
 import {TOUCH_TARGET} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -13,7 +13,7 @@ export function ScreenHeader({
   onBack,
   children,
 }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
 
   return (
     <View style={styles.header}>
@@ -21,7 +21,7 @@ export function ScreenHeader({
         icon={isModal ? 'close' : 'chevron-left'}
         label={isModal ? 'Close' : 'Back'}
         color={color}
-        onPress={onBack ?? navigation.goBack}
+        onPress={onBack ?? goBack}
       />
       <View style={styles.title}>
         {title && (

@@ -14,23 +14,20 @@ const UNDO_TOAST_DURATION_MS = 8000;
 // Clears the tab bar and the sticky buttons.
 const BOTTOM_OFFSET = 84;
 
-function Toast({toast}) {
-  const {id, message, canUndo} = toast;
+/** Draws the current toast, if there is one. */
+export function Toast() {
   const dispatch = useDispatch();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  useAnnouncement(message);
+  const toast = useSelector(selectToast);
+  if (!toast) {
+    return null;
+  }
 
-  useEffect(() => {
-    const timer = setTimeout(
-      () => dispatch(dismissToast(id)),
-      canUndo ? UNDO_TOAST_DURATION_MS : TOAST_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [canUndo, dispatch, id]);
-
+  const {id, message, canUndo} = toast;
   return (
     <FadeIn
+      key={id}
       style={[
         styles.position,
         !canUndo && styles.passThrough,
@@ -55,10 +52,27 @@ function Toast({toast}) {
   );
 }
 
+/** Draws, announces and dismisses toasts. The app has one host. */
 export function ToastHost() {
+  const dispatch = useDispatch();
   const toast = useSelector(selectToast);
+  useAnnouncement(toast?.message);
 
-  return toast && <Toast key={toast.id} toast={toast} />;
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    const durationMs = toast.canUndo
+      ? UNDO_TOAST_DURATION_MS
+      : TOAST_DURATION_MS;
+    const timer = setTimeout(
+      () => dispatch(dismissToast(toast.id)),
+      durationMs,
+    );
+    return () => clearTimeout(timer);
+  }, [dispatch, toast]);
+
+  return <Toast />;
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,10 @@
-const CURRENCY_SYMBOLS = {USD: '$', EUR: '€', MXN: 'MX$', BRL: 'R$'};
+import {formatNumber} from './formatting';
 
-function formatAmount(amount) {
-  return String(amount).replace(/\B(?=(\d{3})+$)/g, ',');
-}
+const CURRENCY_SYMBOLS = {USD: '$', EUR: '€', MXN: 'MX$', BRL: 'R$'};
 
 function createPriceTier(id, label, ceilings) {
   const [usd, eur, mxn, brl] = Object.entries(CURRENCY_SYMBOLS).map(
-    ([currency, symbol]) => symbol + formatAmount(ceilings[currency]),
+    ([currency, symbol]) => symbol + formatNumber(ceilings[currency]),
   );
   const description = `A bottle for up to ${usd}, ${eur}, ${mxn} or ${brl}`;
   return {id, label, description, ceilings};
@@ -32,7 +30,7 @@ export const PRICE_TIERS = [
 /** Returns the typical range in the fragrance's own currency, such as "€85–150". */
 export function formatPriceRange({priceMin, priceMax, currency}) {
   const symbol = CURRENCY_SYMBOLS[currency];
-  return `${symbol}${formatAmount(priceMin)}–${formatAmount(priceMax)}`;
+  return `${symbol}${formatNumber(priceMin)}–${formatNumber(priceMax)}`;
 }
 
 /** A fragrance fits when its smallest bottle does. A null `priceTierId` sets no ceiling. */

@@ -1,3 +1,4 @@
+import {listNotes} from '../data/catalog';
 import {HOUSE_ALIASES} from '../data/houseAliases';
 import {NOTE_NAMES} from '../data/notes';
 import {tokenizeText} from './tokenizeText';
@@ -44,10 +45,11 @@ function getSearchEntry(item, createEntry) {
   return searchEntries.get(item);
 }
 
-function createFragranceEntry({name, house, topNotes, heartNotes, baseNotes}) {
+function createFragranceEntry(fragrance) {
+  const {name, house} = fragrance;
   const entries = [
     createSearchEntry(name, `${house} ${HOUSE_ALIASES[house] ?? ''}`),
-    ...[...topNotes, ...heartNotes, ...baseNotes].map(noteName =>
+    ...listNotes(fragrance).map(noteName =>
       getSearchEntry(noteName, createSearchEntry),
     ),
   ];

@@ -5,7 +5,9 @@ import {AccessibilityInfo} from 'react-native';
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
     }
   }, [message]);
 }

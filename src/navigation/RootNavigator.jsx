@@ -19,7 +19,7 @@ import {ResultsScreen} from '../screens/results/ResultsScreen';
 import {RevealScreen} from '../screens/reveal/RevealScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {ShareScreen} from '../screens/share/ShareScreen';
-import {selectArchetype, selectHasReadFailure, selectIsReady} from '../store';
+import {selectArchetype, selectIsProfileRead, selectIsReady} from '../store';
 import {useTheme} from '../theme';
 import {TabNavigator} from './TabNavigator';
 import {useDeepLinks} from './useDeepLinks';
@@ -46,7 +46,7 @@ export function RootNavigator() {
   const {isReduceMotionEnabled} = useMotion();
   const navigationRef = useNavigationContainerRef();
   const isReady = useSelector(selectIsReady);
-  const hasReadFailure = useSelector(selectHasReadFailure);
+  const isProfileRead = useSelector(selectIsProfileRead);
   const isQuizComplete = useSelector(selectArchetype) !== null;
   useDeepLinks(navigationRef, isQuizComplete);
 
@@ -64,10 +64,10 @@ export function RootNavigator() {
     : {animation: 'slide_from_bottom'};
   const fadeOptions = isReduceMotionEnabled ? {} : {animation: 'fade'};
 
-  // The key restarts navigation after a successful Retry, which may have recovered the quiz result.
+  // The key restarts navigation when Retry recovers the quiz result.
   return (
     <NavigationContainer
-      key={hasReadFailure}
+      key={isProfileRead}
       ref={navigationRef}
       theme={createNavigationTheme(theme)}>
       <Stack.Navigator screenOptions={screenOptions}>

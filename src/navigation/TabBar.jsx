@@ -36,6 +36,7 @@ export function TabBar({state, navigation, insets}) {
               key={key}
               role="tab"
               aria-label={name}
+              accessibilityHint={`Tab ${index + 1} of ${state.routes.length}`}
               aria-selected={isSelected}
               style={styles.tab}
               onPress={() => navigation.navigate(name)}>

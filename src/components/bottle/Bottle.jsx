@@ -22,7 +22,7 @@ import {
   LABEL_COLOR,
   MONOGRAM_COLOR,
   VIEW_BOX,
-} from './bottleParts';
+} from '../../theme/bottleParts';
 
 // The share of the bottle's inside that is air.
 const HEADSPACE = 0.11;

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../../theme';
-import {ASPECT_RATIO, BODIES, CAPS, VIEW_BOX} from './bottleParts';
+import {ASPECT_RATIO, BODIES, CAPS, VIEW_BOX} from '../../theme/bottleParts';
 
 /** `color` is a theme color token. */
 export function BottleSilhouette({design, height, color = 'silhouette'}) {

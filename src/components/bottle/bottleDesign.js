@@ -1,4 +1,4 @@
-import {BODIES, CAPS, FINISHES} from './bottleParts';
+import {BODIES, CAPS, FINISHES} from '../../theme/bottleParts';
 
 const BODY_NAMES = Object.keys(BODIES);
 const CAP_NAMES = Object.keys(CAPS);

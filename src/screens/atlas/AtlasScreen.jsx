@@ -15,6 +15,7 @@ import {TabHeader} from '../../components/TabHeader';
 import {FRAGRANCES} from '../../data/catalog';
 import {DEFAULT_ATLAS_FILTER, filterAtlas} from '../../domain/atlasFilter';
 import {indexFragrances} from '../../domain/search';
+import {useBackButton} from '../../hooks/useBackButton';
 import {recordActivity, selectCollection} from '../../store';
 import {GUTTER} from '../../theme';
 import {AtlasEmptyState} from './AtlasEmptyState';
@@ -77,8 +78,10 @@ export function AtlasScreen({navigation}) {
     changeFilter({query});
   }
 
+  useBackButton(isSearching, toggleSearch);
+
   return (
-    <Screen>
+    <Screen hasTextInput>
       <TabHeader title="Scent Atlas">
         <IconButton
           icon={isSearching ? 'close' : 'magnify'}

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {
+  emitEvent,
   pressButton,
   pressControl,
   renderHome,
@@ -98,4 +99,14 @@ test('a locked tile opens a hint', async () => {
   await pressButton(/^Not found yet/);
 
   expect(screen.getByText(/^Try a photo/)).toBeOnTheScreen();
+});
+
+test("Android's back button closes the search", async () => {
+  const {backButton} = await renderHome();
+  await pressControl('tab', 'Atlas');
+  await pressButton('Search');
+
+  await emitEvent(() => backButton.emitPress());
+
+  expect(screen.getByRole('radio', {name: 'All regions'})).toBeOnTheScreen();
 });

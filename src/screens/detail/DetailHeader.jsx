@@ -1,13 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../components/IconButton';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {useGoBack} from '../../hooks/useGoBack';
 import {TOUCH_TARGET, useTheme} from '../../theme';
 
 /** A round Back button over the hero, and a full bar once the hero has scrolled away. */
 export function DetailHeader({title, isOpaque}) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
 
@@ -20,7 +20,7 @@ export function DetailHeader({title, isOpaque}) {
           styles.roundButton,
           {top: insets.top + 4, backgroundColor: colors.background},
         ]}
-        onPress={navigation.goBack}
+        onPress={goBack}
       />
     );
   }

@@ -3,6 +3,7 @@ import {AppText} from '../../components/AppText';
 import {BottomSheet} from '../../components/BottomSheet';
 import {FamilyChips} from '../../components/FamilyChips';
 import {Section} from '../../components/Section';
+import {listNotes} from '../../data/catalog';
 import {getNote} from '../../data/notes';
 import {useFocusActivity} from '../../hooks/useFocusActivity';
 import {selectCollectedFragrances} from '../../store';
@@ -11,9 +12,8 @@ import {FragranceCarousel} from './FragranceCarousel';
 export function NoteSheet({noteName, fragranceId, onSelectFragrance, onClose}) {
   const {description, family} = getNote(noteName);
   const fragrancesWithNote = useSelector(selectCollectedFragrances).filter(
-    ({id, topNotes, heartNotes, baseNotes}) =>
-      id !== fragranceId &&
-      [...topNotes, ...heartNotes, ...baseNotes].includes(noteName),
+    fragrance =>
+      fragrance.id !== fragranceId && listNotes(fragrance).includes(noteName),
   );
   useFocusActivity('viewNote', noteName);
 

@@ -5,6 +5,7 @@ import {Carousel} from '../../components/Carousel';
 import {ChipButton} from '../../components/Chip';
 import {Divider} from '../../components/Divider';
 import {Section} from '../../components/Section';
+import {listNotes} from '../../data/catalog';
 import {getNote} from '../../data/notes';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {FAMILY_STYLES} from '../../theme';
@@ -17,7 +18,6 @@ export function NotesSection({fragrance, onSelectNote}) {
     {title: 'Heart', timing: 'next hours', noteNames: fragrance.heartNotes},
     {title: 'Base', timing: 'what lingers', noteNames: fragrance.baseNotes},
   ];
-  const distinctNoteNames = [...new Set(tiers.flatMap(tier => tier.noteNames))];
 
   return (
     <Section title="Notes">
@@ -47,7 +47,7 @@ export function NotesSection({fragrance, onSelectNote}) {
           Tap a note to learn how it smells
         </AppText>
         <Carousel>
-          {distinctNoteNames.map(noteName => (
+          {listNotes(fragrance).map(noteName => (
             <ChipButton
               key={noteName}
               label={noteName}

@@ -9,9 +9,17 @@ import {XP_REWARDS} from '../../domain/game/levels';
 import {useFocusActivity} from '../../hooks/useFocusActivity';
 
 export function BadgeSheet({badge, onClose}) {
-  const {id, title, description, icon, category, criteria, earnedDate} = badge;
+  const {
+    id,
+    title,
+    description,
+    icon,
+    category,
+    criteria,
+    progress,
+    earnedDate,
+  } = badge;
   const isEarned = earnedDate !== null;
-  const progress = isEarned ? criteria.threshold : badge.progress;
   useFocusActivity('viewBadge', id);
 
   return (

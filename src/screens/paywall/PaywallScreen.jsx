@@ -104,9 +104,7 @@ export function PaywallScreen({navigation, route}) {
       </ScreenBody>
       <ScreenFooter
         hasBorder
-        style={
-          !isLargeText && {paddingBottom: Math.max(insets.bottom - 12, 0)}
-        }>
+        style={!isLargeText && {paddingBottom: insets.bottom}}>
         {purchaseStatus === 'pending' && (
           <Notice
             icon="timer-sand"

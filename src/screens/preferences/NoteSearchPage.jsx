@@ -36,7 +36,7 @@ export function NoteSearchPage({avoidedNotes, status, onToggleNote, onClose}) {
   const [query, setQuery] = useState('');
 
   return (
-    <Screen>
+    <Screen hasTextInput>
       <ScreenHeader title="Notes to avoid" onBack={onClose}>
         <HeaderTextButton label="Done" onPress={onClose} />
       </ScreenHeader>

@@ -12,12 +12,14 @@ import {
   hasActivePreferences,
 } from '../../domain/preferences';
 import {useBackButton} from '../../hooks/useBackButton';
+import {useGoBack} from '../../hooks/useGoBack';
 import {CandidateCount} from './CandidateCount';
 import {NoteSearchPage} from './NoteSearchPage';
 import {PriceTierList} from './PriceTierList';
 import {usePreferences} from './usePreferences';
 
-export function PreferencesScreen({navigation}) {
+export function PreferencesScreen() {
+  const goBack = useGoBack();
   const {
     preferences,
     candidateCount,
@@ -109,7 +111,7 @@ export function PreferencesScreen({navigation}) {
         </AppText>
       </ScreenBody>
       <ScreenFooter hasBorder>
-        <Button label="Done" onPress={() => navigation.goBack()} />
+        <Button label="Done" onPress={goBack} />
       </ScreenFooter>
     </Screen>
   );

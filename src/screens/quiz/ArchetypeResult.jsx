@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
@@ -18,7 +19,12 @@ import {
   selectIsPro,
   selectRemainingMatchCount,
 } from '../../store';
-import {FAMILY_STYLES, getBackdropGradient, useTheme} from '../../theme';
+import {
+  DOUBLE_TAP_INTERVAL_MS,
+  FAMILY_STYLES,
+  getBackdropGradient,
+  useTheme,
+} from '../../theme';
 
 export function ArchetypeResult({isRetake, onContinue}) {
   const {colors, isDark} = useTheme();
@@ -32,7 +38,14 @@ export function ArchetypeResult({isRetake, onContinue}) {
   const [main, left, right] = families.map(family => FAMILY_STYLES[family]);
   const [, tint] = getBackdropGradient(main.color, isDark);
   const bottleHeight = Math.min(height * 0.29, 250);
+  const [canContinue, setCanContinue] = useState(false);
   useAnnouncement(`Your scent archetype is ${name}`);
+
+  // The button takes the position of Continue, where a double tap would skip this page.
+  useEffect(() => {
+    const timer = setTimeout(setCanContinue, DOUBLE_TAP_INTERVAL_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Screen>
@@ -68,6 +81,7 @@ export function ArchetypeResult({isRetake, onContinue}) {
       <ScreenFooter>
         <Button
           label={isRetake ? 'Keep exploring' : 'Start exploring'}
+          disabled={!canContinue}
           onPress={onContinue}
         />
       </ScreenFooter>

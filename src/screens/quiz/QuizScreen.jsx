@@ -6,14 +6,14 @@ import {completeQuiz, selectQuizAnswers} from '../../store';
 import {ArchetypeResult} from './ArchetypeResult';
 import {QuestionPage} from './QuestionPage';
 
-export function QuizScreen({navigation}) {
+export function QuizScreen({navigation, route}) {
   const dispatch = useDispatch();
   const storedAnswers = useSelector(selectQuizAnswers);
   const [answers, setAnswers] = useState(() =>
     QUIZ_QUESTIONS.map((_, index) => storedAnswers?.[index] ?? null),
   );
   const [questionIndex, setQuestionIndex] = useState(0);
-  const isRetake = navigation.canGoBack();
+  const isRetake = route.params?.isRetake === true;
   const isFinished = questionIndex === QUIZ_QUESTIONS.length;
 
   function selectOption(optionIndex) {

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../../dev/fakes/createFakeServices';
 import {
+  doubleTapButton,
   emitEvent,
   pressButton,
   pressControl,
@@ -67,4 +68,24 @@ test('a retake changes the archetype and keeps the XP', async () => {
 
   expect(screen.getByText('The Voyager')).toBeOnTheScreen();
   expect(screen.getByText('70 XP')).toBeOnTheScreen();
+});
+
+test('a double tap on the last Continue does not skip the archetype', async () => {
+  await renderApp(createFakeServices());
+  await answerQuestions(VOYAGER_OPTIONS.slice(0, -1));
+  await pressControl('radio', 'Fresh linen');
+
+  await doubleTapButton(/Continue|Start exploring/);
+
+  expect(screen.getByRole('heading', {name: 'The Voyager'})).toBeOnTheScreen();
+});
+
+test('the first question has no Back button after a reset', async () => {
+  await renderHome();
+  await pressButton('Settings');
+  await pressButton('Reset progress');
+
+  await pressButton('Reset everything');
+
+  expect(screen.queryByRole('button', {name: 'Back'})).toBeNull();
 });

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useId} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import Svg, {Defs, FeGaussianBlur, Filter, G, Rect} from 'react-native-svg';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -9,6 +9,8 @@ import {Icon} from '../../components/Icon';
 import {formatCount} from '../../domain/formatting';
 import {FAMILY_STYLES, RAISED_SHADOW, useTheme} from '../../theme';
 
+// Android measures it in device pixels, up to 12.5.
+const BLUR_DEVIATION = Platform.OS === 'android' ? 12.5 : 6;
 const PLACEHOLDER_COLORS = [
   FAMILY_STYLES.citrus.color,
   FAMILY_STYLES.floral.color,
@@ -32,7 +34,7 @@ function BlurredCard({rank, bottleColor}) {
         preserveAspectRatio="none">
         <Defs>
           <Filter id={filterId}>
-            <FeGaussianBlur stdDeviation="6" />
+            <FeGaussianBlur stdDeviation={BLUR_DEVIATION} />
           </Filter>
         </Defs>
         <G opacity={0.75} filter={`url(#${filterId})`}>

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {
+  doubleTapButton,
   emitEvent,
   pressButton,
   pressControl,
@@ -95,4 +96,12 @@ test('From your Wardrobe ranks the saved fragrances by score', async () => {
     );
   expect(scores).toHaveLength(4);
   expect(scores).toEqual([...scores].sort((first, second) => second - first));
+});
+
+test('a double tap on Save leaves the match saved', async () => {
+  await renderResults();
+
+  await doubleTapButton(/^Saved? /);
+
+  expect(screen.getAllByRole('button', {name: /^Saved /})).toHaveLength(1);
 });

@@ -30,8 +30,8 @@ export function RevealBackdrop() {
   );
 }
 
-/** Shakes the silhouette, calls `onUnseal`, then fills the bottle with color. */
-export function RevealBottle({fragrance, onUnseal}) {
+/** Shakes the silhouette, calls `onShakeEnd`, then fills the bottle with color. */
+export function RevealBottle({fragrance, onShakeEnd}) {
   const {createTiming} = useMotion();
   const shake = useAnimatedValue(0);
   const fill = useAnimatedValue(0);
@@ -59,11 +59,11 @@ export function RevealBottle({fragrance, onUnseal}) {
       easing: Easing.linear,
     }).start(({finished}) => {
       if (finished) {
-        onUnseal();
+        onShakeEnd();
         createTiming(fill, 1, {duration: DURATION_MS.long}).start();
       }
     });
-  }, [createTiming, fill, onUnseal, shake]);
+  }, [createTiming, fill, onShakeEnd, shake]);
 
   return (
     <View style={styles.stage}>

@@ -17,8 +17,8 @@ export function RevealScreen({navigation}) {
   const store = useStore();
   // Read once, so that midnight does not swap in tomorrow's sealed scent.
   const [dailyScent, setDailyScent] = useState(null);
-  const [isUnsealed, setIsUnsealed] = useState(false);
-  const showCaption = useCallback(() => setIsUnsealed(true), []);
+  const [isCaptionVisible, setIsCaptionVisible] = useState(false);
+  const showCaption = useCallback(() => setIsCaptionVisible(true), []);
 
   useEffect(() => {
     dispatch(revealDailyScent());
@@ -41,8 +41,10 @@ export function RevealScreen({navigation}) {
         <AppText isCentered variant="eyebrow" color="heroHighlight">
           Scent of the Day · {formatWeekday(date)}
         </AppText>
-        <RevealBottle fragrance={fragrance} onUnseal={showCaption} />
-        {isUnsealed && <RevealCaption fragrance={fragrance} isNew={isNew} />}
+        <RevealBottle fragrance={fragrance} onShakeEnd={showCaption} />
+        {isCaptionVisible && (
+          <RevealCaption fragrance={fragrance} isNew={isNew} />
+        )}
       </ScreenBody>
       <ScreenFooter>
         <Button

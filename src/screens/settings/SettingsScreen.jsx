@@ -42,7 +42,7 @@ export function SettingsScreen({navigation}) {
               icon="palette-outline"
               title="Retake the quiz"
               subtitle={`${archetype.name} · Progress is kept`}
-              onPress={() => navigation.navigate('Quiz')}
+              onPress={() => navigation.navigate('Quiz', {isRetake: true})}
             />
           </Card>
         </Section>

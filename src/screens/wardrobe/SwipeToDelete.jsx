@@ -32,7 +32,7 @@ export function SwipeToDelete({
   const [restingOffset, setRestingOffset] = useState(0);
   const [isDisplaced, setIsDisplaced] = useState(false);
 
-  function settleAt(offset) {
+  function animateToOffset(offset) {
     setRestingOffset(offset);
     createTiming(translateX, offset).start(({finished}) =>
       setIsDisplaced(!finished || offset !== 0),
@@ -50,7 +50,7 @@ export function SwipeToDelete({
       if (distance > FULL_SWIPE_DISTANCE && !canceled) {
         onDelete();
       } else {
-        settleAt(distance > ACTION_WIDTH / 2 ? -ACTION_WIDTH : 0);
+        animateToOffset(distance > ACTION_WIDTH / 2 ? -ACTION_WIDTH : 0);
       }
     },
   });
@@ -92,7 +92,7 @@ export function SwipeToDelete({
                 accessible={false}
                 tabIndex={-1}
                 style={StyleSheet.absoluteFill}
-                onPress={() => settleAt(0)}
+                onPress={() => animateToOffset(0)}
               />
             )}
           </View>
