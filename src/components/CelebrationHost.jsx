@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {memo, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import BADGES from '../data/badges.json';
@@ -74,7 +74,7 @@ function Celebration({celebration}) {
 }
 
 /** Shows the stored celebrations one at a time. */
-export function CelebrationHost() {
+export const CelebrationHost = memo(function CelebrationHost() {
   const celebration = useSelector(selectNextCelebration);
 
   return (
@@ -82,7 +82,7 @@ export function CelebrationHost() {
       <Celebration key={celebration.id} celebration={celebration} />
     )
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
@@ -10,7 +10,7 @@ import {selectBadges} from '../../store';
 import {GUTTER} from '../../theme';
 import {BadgeSheet} from './BadgeSheet';
 
-function BadgeTile({badge, columnCount, onPress}) {
+const BadgeTile = memo(function BadgeTile({badge, columnCount, onPress}) {
   const {title, icon, category, earnedDate} = badge;
   const isEarned = earnedDate !== null;
 
@@ -18,7 +18,7 @@ function BadgeTile({badge, columnCount, onPress}) {
     <Touchable
       aria-label={`${title} badge, ${isEarned ? 'earned' : 'locked'}`}
       style={[styles.tile, {width: `${100 / columnCount}%`}]}
-      onPress={onPress}>
+      onPress={() => onPress(badge)}>
       <Medallion
         icon={icon}
         category={category}
@@ -33,7 +33,7 @@ function BadgeTile({badge, columnCount, onPress}) {
       </AppText>
     </Touchable>
   );
-}
+});
 
 /** The Passport's windowed list: `children`, then the badges, earned ones first. */
 export function BadgeGrid({children}) {
@@ -66,7 +66,7 @@ export function BadgeGrid({children}) {
           <BadgeTile
             badge={item}
             columnCount={columnCount}
-            onPress={() => setOpenBadge(item)}
+            onPress={setOpenBadge}
           />
         )}
       />

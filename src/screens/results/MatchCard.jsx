@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {BottlePanel} from '../../components/bottle/BottlePanel';
@@ -11,7 +12,7 @@ import {getFragrance} from '../../data/catalog';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useSaveToggle} from '../../hooks/useSaveToggle';
 
-export function MatchCard({match}) {
+export const MatchCard = memo(function MatchCard({match}) {
   const {fragranceId, rank, vibeScore, reason} = match;
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
@@ -65,7 +66,7 @@ export function MatchCard({match}) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},

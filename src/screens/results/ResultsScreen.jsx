@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useDeferredValue, useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Card} from '../../components/Card';
 import {FadeIn} from '../../components/FadeIn';
@@ -15,6 +15,7 @@ import {ScanSummary} from './ScanSummary';
 import {WardrobeMatchesSheet} from './WardrobeMatchesSheet';
 
 const CARD_STAGGER_MS = 70;
+const INITIAL_CARD_COUNT = 3;
 
 export function ResultsScreen({route}) {
   const {scanId} = route.params;
@@ -22,6 +23,11 @@ export function ResultsScreen({route}) {
   const isPro = useSelector(selectIsPro);
   const {scan, moodLabel, moodAxis, matches, lockedCount, preferencesApplied} =
     useSelector(state => selectScanResults(state, scanId));
+  // The first render has only the cards above the fold, and a rematch shows its chip first.
+  const shownMatches = useDeferredValue(
+    matches,
+    matches.slice(0, INITIAL_CARD_COUNT),
+  );
   const [isWardrobeOpen, setIsWardrobeOpen] = useState(false);
   useAnnouncement(`${matches.length} matches for ${moodLabel}`);
 
@@ -32,7 +38,7 @@ export function ResultsScreen({route}) {
   return (
     <Screen>
       <ScreenHeader title="Your matches" />
-      <ScreenBody hasBottomInset>
+      <ScreenBody hasBottomInset aria-busy={shownMatches !== matches}>
         <ScanSummary
           scan={scan}
           moodLabel={moodLabel}
@@ -45,7 +51,7 @@ export function ResultsScreen({route}) {
             message="Chosen within your match preferences."
           />
         )}
-        {matches.map((match, index) => (
+        {shownMatches.map((match, index) => (
           <FadeIn key={match.rank} delay={index * CARD_STAGGER_MS}>
             <MatchCard match={match} />
           </FadeIn>

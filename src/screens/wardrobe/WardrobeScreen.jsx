@@ -48,9 +48,10 @@ export function WardrobeScreen() {
         </ScreenBody>
       ) : (
         <FlatList
+          strictMode
           data={items}
           renderItem={renderRow}
-          initialNumToRender={6}
+          initialNumToRender={5}
           maxToRenderPerBatch={4}
           windowSize={3}
           contentContainerStyle={styles.content}
