@@ -8,7 +8,7 @@ function createVibe(warmth, brightness, saturation, calm, energy, elegance) {
  * Matching uses the cosine, so each `vibe` points in its own direction. `palettes` are the colors
  * of outfits, rooms and scenes that the family suits, as muted as a camera sees them. The family's
  * records are divided evenly among its palettes. `signatureColor` tints the bottle of a record
- * with no note of its main family.
+ * with no `color` and no note of its main family.
  */
 export const FAMILY_PROFILES = {
   citrus: {

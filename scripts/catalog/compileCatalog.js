@@ -29,7 +29,8 @@ function compileFragrances({records, noteGroups, shopIdsByHouse}) {
     ),
   );
   const colorAffinities = deriveColorAffinities(records, weightedGroups);
-  const fragrances = records.map((record, index) => ({
+  // `color` is omitted from the output, where it is colorAffinity[0].
+  const fragrances = records.map(({color, ...record}, index) => ({
     ...record,
     currency: MARKETS[record.region].currency,
     shopLinks: shopIdsByHouse[record.house].map(shopId =>

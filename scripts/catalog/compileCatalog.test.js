@@ -34,9 +34,15 @@ describe('derivation', () => {
     );
   });
 
-  test('the signature color comes from a note of the main family', () => {
+  test('the color of a record is its signature color', () => {
+    const {colorAffinity} = compileWithRecordChanges({color: '#1B2A4E'});
+    expect(colorAffinity[0]).toBe('#1B2A4E');
+  });
+
+  test('without a color, the signature color comes from a note of the main family', () => {
     const roseGroup = readSources().noteGroups.find(({id}) => id === 'rose');
     const {colorAffinity} = compileWithRecordChanges({
+      color: undefined,
       families: ['floral', 'woody'],
       topNotes: ['Lemon'],
       heartNotes: ['Rose'],

@@ -3,7 +3,7 @@ import {FAMILY_PROFILES} from '../../catalog/familyProfiles';
 
 const computeDifference = differenceCie76();
 
-/** The first color tints the bottle. It comes from the heaviest note group of the main family, if any. */
+/** The first color comes from the heaviest note group of the main family, if any. */
 function deriveNoteColors({families}, noteGroups) {
   const signatureGroup = noteGroups.find(group => group.family === families[0]);
   const supportingGroup =
@@ -39,11 +39,15 @@ function assignPalettes(entries, palettes) {
   });
 }
 
-/** Returns each record's colorAffinity by id: its note colors, then one palette of its main family. */
+/**
+ * Returns each record's colorAffinity by id: its `color`, if set, its note
+ * colors, then one palette of its main family. The first color fills the bottle.
+ */
 export function deriveColorAffinities(records, weightedGroups) {
   const entries = records.map((record, index) => ({
     id: record.id,
     mainFamily: record.families[0],
+    recordColors: record.color ? [record.color] : [],
     noteColors: deriveNoteColors(record, weightedGroups[index]),
   }));
   return new Map(
@@ -54,9 +58,9 @@ export function deriveColorAffinities(records, weightedGroups) {
           palettes,
         ),
       )
-      .map(({id, noteColors, palette}) => [
+      .map(({id, recordColors, noteColors, palette}) => [
         id,
-        [...new Set([...noteColors, ...palette])],
+        [...new Set([...recordColors, ...noteColors, ...palette])],
       ]),
   );
 }

@@ -8,6 +8,8 @@ import {
   STYLES,
 } from '../../src/data/taxonomy';
 
+const HEX_COLOR_SCHEMA = z.string().regex(/^#[0-9A-F]{6}$/);
+
 function createSetSchema(itemSchema) {
   return z
     .array(itemSchema)
@@ -34,6 +36,7 @@ function createRecordSchema(noteNames, houses) {
       year: z.int().min(1700).optional(),
       region: z.enum(REGIONS),
       style: z.enum(STYLES),
+      color: HEX_COLOR_SCHEMA.optional(),
       families: createSetSchema(z.enum(FAMILIES)).min(2).max(4),
       season: createSetSchema(z.enum(SEASONS)),
       priceMin: z.int().positive(),
@@ -54,7 +57,7 @@ function createNoteGroupSchema(noteNames) {
     family: z.enum(FAMILIES),
     strength: z.number().positive(),
     vibe: z.record(z.enum(AXES), z.number().min(0).max(1)),
-    colors: createSetSchema(z.string().regex(/^#[0-9A-F]{6}$/)),
+    colors: createSetSchema(HEX_COLOR_SCHEMA),
     notes: z.array(
       z.strictObject({
         name: z.string().min(1),

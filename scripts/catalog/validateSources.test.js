@@ -27,6 +27,7 @@ test.each([
     {priceMin: 90, priceMax: 40},
     'priceMin must be less than priceMax',
   ],
+  ['a color that is not a hex code', {color: 'navy'}, 'color'],
   ['a misspelled field', {yaer: 2001}, 'yaer'],
 ])(
   'validateSources rejects a record with %s',
