@@ -1,5 +1,5 @@
-/** Synonyms for each axis, plainest first. Every list has the same length, and no word is in two axes. */
-export const AXIS_WORDS = {
+/** Synonyms for an axis of high value, plainest first. Every list has the same length, and no word is in two axes. */
+export const STRONG_AXIS_WORDS = {
   warmth: {
     adjectives: ['warm', 'cozy', 'inviting', 'mellow', 'comforting', 'glowing'],
     nouns: [
@@ -65,6 +65,83 @@ export const AXIS_WORDS = {
       'graceful',
     ],
     nouns: ['elegance', 'polish', 'poise', 'refinement', 'finesse', 'grace'],
+  },
+};
+
+/** The same lists for an axis of moderate value: each word is also true of a muted or dim photo. */
+export const MILD_AXIS_WORDS = {
+  warmth: {
+    adjectives: ['mellow', 'inviting', 'welcoming', 'friendly', 'snug', 'mild'],
+    nouns: [
+      'comfort',
+      'mild warmth',
+      'gentle heat',
+      'mellowness',
+      'soft glow',
+      'snugness',
+    ],
+  },
+  brightness: {
+    adjectives: ['fresh', 'clean', 'crisp', 'breezy', 'open', 'softly lit'],
+    nouns: [
+      'freshness',
+      'soft light',
+      'crispness',
+      'openness',
+      'shimmer',
+      'fresh air',
+    ],
+  },
+  saturation: {
+    adjectives: [
+      'nuanced',
+      'textured',
+      'layered',
+      'rounded',
+      'subtle',
+      'softly hued',
+    ],
+    nouns: [
+      'nuance',
+      'texture',
+      'depth',
+      'character',
+      'soft color',
+      'subtlety',
+    ],
+  },
+  calm: {
+    adjectives: [
+      'relaxed',
+      'easygoing',
+      'steady',
+      'composed',
+      'balanced',
+      'grounded',
+    ],
+    nouns: [
+      'ease',
+      'composure',
+      'balance',
+      'softness',
+      'steadiness',
+      'restraint',
+    ],
+  },
+  energy: {
+    adjectives: ['brisk', 'nimble', 'buoyant', 'playful', 'spry', 'uplifting'],
+    nouns: ['lift', 'movement', 'spirit', 'spark', 'rhythm', 'bounce'],
+  },
+  elegance: {
+    adjectives: [
+      'polished',
+      'neat',
+      'tasteful',
+      'smart',
+      'understated',
+      'stylish',
+    ],
+    nouns: ['polish', 'style', 'charm', 'good taste', 'poise', 'finesse'],
   },
 };
 

@@ -1,4 +1,8 @@
-import {AXIS_WORDS, REASON_TEMPLATES} from '../../data/reasonPhrases';
+import {
+  MILD_AXIS_WORDS,
+  REASON_TEMPLATES,
+  STRONG_AXIS_WORDS,
+} from '../../data/reasonPhrases';
 import {computeHeat, convertHexToLab, getChroma} from '../analysis/color';
 import {getColorName} from '../analysis/colorNames';
 import {getTemperature} from '../analysis/mood';
@@ -15,6 +19,9 @@ const REPEATED_COLOR_FACTOR = 0.4;
 // Below either value a reason admits that the match is loose.
 const MIN_SHARED_VALUE = 0.3;
 const MIN_COLOR_SIMILARITY = 0.4;
+// Below this shared value an axis gets mild words. A scene can lift a muted or
+// dark photo a little above 0.5.
+const MIN_STRONG_VALUE = 0.65;
 // The limits within which a color can itself be called bright, vivid or calm.
 const MIN_BRIGHT_LIGHTNESS = 60;
 const MIN_VIVID_CHROMA = 25;
@@ -29,7 +36,7 @@ const COLOR_PREDICATES = {
   elegance: () => true,
 };
 
-const WORD_COUNT = AXIS_WORDS.warmth.adjectives.length;
+const WORD_COUNT = STRONG_AXIS_WORDS.warmth.adjectives.length;
 const VARIANTS_PER_TEMPLATE = 2 * WORD_COUNT ** 2;
 // From one card to the next, the template and both words change.
 const CARD_STRIDE = VARIANTS_PER_TEMPLATE + WORD_COUNT + 1;
@@ -48,10 +55,15 @@ function findMatchedSwatch(swatches, colorAffinity, previousColorName) {
   return {...swatches[scores.indexOf(bestScore)], isClose: bestScore > 0};
 }
 
-/** Returns what a photo and a fragrance share, and the templates that are true of it. */
+/** Returns what a photo and a fragrance share, and the words and templates that are true of it. */
 function findSharedTraits(features, vibeVector, swatch) {
   const getSharedValue = axis => Math.min(features[axis], vibeVector[axis]);
   const axes = sortAxes(getSharedValue).slice(0, 2);
+  const axisWords = axes.map(axis =>
+    getSharedValue(axis) >= MIN_STRONG_VALUE
+      ? STRONG_AXIS_WORDS[axis]
+      : MILD_AXIS_WORDS[axis],
+  );
 
   let templates = REASON_TEMPLATES.shared;
   if (getSharedValue(axes[1]) < MIN_SHARED_VALUE || !swatch.isClose) {
@@ -59,21 +71,19 @@ function findSharedTraits(features, vibeVector, swatch) {
   } else if (axes.every(axis => COLOR_PREDICATES[axis](swatch.color))) {
     templates = REASON_TEMPLATES.simile;
   }
-  return {axes, colorName: swatch.name, templates};
+  return {axes, axisWords, colorName: swatch.name, templates};
 }
 
 /** Reads `variantIndex` as mixed-radix digits, lowest first: first word, second word, word order, template. */
-function formatReason({axes, colorName, templates}, variantIndex) {
+function formatReason({axisWords, colorName, templates}, variantIndex) {
   const getDigit = (placeValue, radix) =>
     Math.floor(variantIndex / placeValue) % radix;
   const isReversed = getDigit(WORD_COUNT ** 2, 2) === 1;
   const templateIndex = getDigit(VARIANTS_PER_TEMPLATE, templates.length);
   const joinWords = partOfSpeech => {
-    const words = axes.map(
-      (axis, index) =>
-        AXIS_WORDS[axis][partOfSpeech][
-          getDigit(WORD_COUNT ** index, WORD_COUNT)
-        ],
+    const words = axisWords.map(
+      (wordLists, index) =>
+        wordLists[partOfSpeech][getDigit(WORD_COUNT ** index, WORD_COUNT)],
     );
     return (isReversed ? words.reverse() : words).join(' and ');
   };

@@ -7,7 +7,11 @@ import {
   createVibe,
 } from '../../../dev/testing/matchingFixtures';
 import {FRAGRANCES} from '../../data/catalog';
-import {AXIS_WORDS, REASON_TEMPLATES} from '../../data/reasonPhrases';
+import {
+  MILD_AXIS_WORDS,
+  REASON_TEMPLATES,
+  STRONG_AXIS_WORDS,
+} from '../../data/reasonPhrases';
 import {getColorName} from '../analysis/colorNames';
 import {explainMatches} from './reasons';
 
@@ -17,6 +21,12 @@ function explainMatch(analysisOverrides, fragranceOverrides) {
   return explainMatches(createAnalysis(analysisOverrides), [
     createFragrance(fragranceOverrides),
   ])[0];
+}
+
+function includesWord(reason, {adjectives, nouns}) {
+  return [...adjectives, ...nouns].some(word =>
+    reason.toLowerCase().includes(word),
+  );
 }
 
 function createTemplatePattern(templates) {
@@ -33,9 +43,8 @@ test('the axes are the two that are highest in both vectors', () => {
 
 test('a reason names both shared axes', () => {
   const mentionsAxis = (reason, axis) =>
-    Object.values(AXIS_WORDS[axis])
-      .flat()
-      .some(word => reason.toLowerCase().includes(word));
+    includesWord(reason, STRONG_AXIS_WORDS[axis]) ||
+    includesWord(reason, MILD_AXIS_WORDS[axis]);
   fc.assert(
     fc.property(analysisArbitrary, analysis =>
       explainMatches(analysis, FRAGRANCES).every(({reason, axes}) =>
@@ -45,6 +54,24 @@ test('a reason names both shared axes', () => {
     CATALOG_PROPERTY_OPTIONS,
   );
 });
+
+describe.each(['saturation', 'brightness'])(
+  'a fragrance with high %s',
+  axis => {
+    const vibeVector = createVibe({calm: 0.8, [axis]: 0.9});
+
+    test('gets a mild word when the photo has a moderate value', () => {
+      const features = createVibe({calm: 0.8, [axis]: 0.45});
+      const {reason} = explainMatch({features}, {vibeVector});
+      expect(includesWord(reason, MILD_AXIS_WORDS[axis])).toBe(true);
+    });
+
+    test('gets a strong word when the photo has a high value', () => {
+      const {reason} = explainMatch({features: vibeVector}, {vibeVector});
+      expect(includesWord(reason, STRONG_AXIS_WORDS[axis])).toBe(true);
+    });
+  },
+);
 
 test('a reason names a palette color', () => {
   fc.assert(
