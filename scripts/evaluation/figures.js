@@ -1,5 +1,6 @@
 import {ARCHETYPES} from '../../src/data/archetypes';
 import {getFragrance} from '../../src/data/catalog';
+import {OUTFIT_LABELS, OUTFIT_SCENE} from '../../src/data/scenes';
 import {STYLES} from '../../src/data/taxonomy';
 import {rankForArchetypes} from './archetypeMatches';
 import {computeMean, computeShare, countMostFrequent} from './statistics';
@@ -37,6 +38,12 @@ function computeStyleShare(scans, style) {
       [style, 'unisex'].includes(fragrance.style),
     ),
   );
+}
+
+function isNamedSceneCorrect({analysis: {sceneLabel}, labels}) {
+  return sceneLabel === OUTFIT_SCENE.label
+    ? labels.scenes.some(label => OUTFIT_LABELS.includes(label))
+    : labels.scenes.includes(sceneLabel);
 }
 
 /** Returns the figures that need no labels, as shares from 0 to 1. */
@@ -79,7 +86,7 @@ export function computeAccuracyFigures(scans) {
     ),
     namedScenePrecision: computeShare(
       scans.filter(({analysis}) => analysis.sceneLabel),
-      ({analysis, labels}) => labels.scenes.includes(analysis.sceneLabel),
+      isNamedSceneCorrect,
     ),
     namedScene: computeShare(scans, ({analysis}) => analysis.sceneLabel),
   };

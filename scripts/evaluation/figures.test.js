@@ -3,7 +3,7 @@ import {ARCHETYPES} from '../../src/data/archetypes';
 import {FRAGRANCES} from '../../src/data/catalog';
 import {computeAccuracyFigures, computeVarietyFigures} from './figures';
 
-function createScan({mainFamilies, sceneLabel}) {
+function createScan({mainFamilies, sceneLabel, expectedScene = 'forest'}) {
   const matches = mainFamilies.map(family => ({
     fragranceId: FRAGRANCES.find(({families}) => families[0] === family).id,
   }));
@@ -14,7 +14,7 @@ function createScan({mainFamilies, sceneLabel}) {
       Object.keys(ARCHETYPES).map(id => [id, matches]),
     ),
     labels: {
-      scenes: ['forest'],
+      scenes: [expectedScene],
       fittingFamilies: ['green', 'woody'],
       clashingFamilies: ['gourmand'],
     },
@@ -48,3 +48,18 @@ test.each([
 ])('computeVarietyFigures computes %s', (figureName, expected) => {
   expect(computeVarietyFigures(SCANS)[figureName]).toBeCloseTo(expected);
 });
+
+test.each([
+  ['dress', 1],
+  ['forest', 0],
+])(
+  'naming a %s photo as an outfit has a precision of %i',
+  (expectedScene, expected) => {
+    const scan = createScan({
+      mainFamilies: ['green'],
+      sceneLabel: 'outfit',
+      expectedScene,
+    });
+    expect(computeAccuracyFigures([scan]).namedScenePrecision).toBe(expected);
+  },
+);

@@ -48,3 +48,6 @@ export const SCENES = {
 };
 
 export const OUTFIT_LABELS = ['casual_outfit', 'dress', 'formal_outfit'];
+
+/** The user sees one scene for all of OUTFIT_LABELS, because the model confuses them. */
+export const OUTFIT_SCENE = {label: 'outfit', name: 'Outfit'};

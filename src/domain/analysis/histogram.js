@@ -1,6 +1,6 @@
 import {convertRgbToLab} from './color';
 
-const SAMPLES_PER_SIDE = 72;
+const SAMPLES_PER_SIDE = 96;
 const LEVELS_PER_CHANNEL = 16;
 const MIN_OPAQUE_ALPHA = 128;
 
