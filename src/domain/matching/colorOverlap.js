@@ -10,7 +10,7 @@ import {
 const LIGHTNESS_SCALE = 0.8;
 const CHROMA_COMPRESSION = {gain: 2, halfGainChroma: 35};
 // The distance in that space at which two colors are half similar.
-const HALF_SIMILARITY_SQUARED_DISTANCE = 15 ** 2;
+const HALF_SIMILARITY_SQUARED_DISTANCE = 12 ** 2;
 
 const affinityPointsByHex = new Map();
 

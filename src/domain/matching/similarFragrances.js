@@ -1,11 +1,8 @@
+import {listNotes} from '../../data/catalog';
 import {computeCosineSimilarity} from '../analysis/vibeVector';
 
 const SIMILARITY_WEIGHTS = {vibe: 0.4, families: 0.3, notes: 0.3};
 const MIN_SIMILARITY = 0.65;
-
-function listNotes({topNotes, heartNotes, baseNotes}) {
-  return [...topNotes, ...heartNotes, ...baseNotes];
-}
 
 function computeDiceCoefficient(first, second) {
   const sharedCount = first.filter(item => second.includes(item)).length;
