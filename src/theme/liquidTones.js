@@ -1,6 +1,7 @@
 import {formatHex, oklch} from 'culori';
 
 const MAX_LIQUID_CHROMA = 0.15;
+const MAX_BACKDROP_CHROMA = 0.03;
 const MIN_DEEP_LIGHTNESS = 0.28;
 const MAX_DEEP_LIGHTNESS = 0.72;
 
@@ -9,6 +10,7 @@ const tonesByColor = new Map();
 function computeLiquidTones(color) {
   const {l, c, h} = oklch(color);
   const chroma = Math.min(c * 1.25, MAX_LIQUID_CHROMA);
+  const backdropChroma = Math.min(chroma * 0.35, MAX_BACKDROP_CHROMA);
   const deepLightness = Math.min(
     Math.max(l - 0.06, MIN_DEEP_LIGHTNESS),
     MAX_DEEP_LIGHTNESS,
@@ -21,12 +23,12 @@ function computeLiquidTones(color) {
     deep: createTone(deepLightness, chroma),
     glass: createTone(Math.min(deepLightness + 0.5, 0.95), chroma * 0.25),
     lightBackdrop: [
-      createTone(0.985, Math.min(chroma, 0.01)),
-      createTone(0.945, Math.min(chroma, 0.03)),
+      createTone(0.985, backdropChroma / 3),
+      createTone(0.945, backdropChroma),
     ],
     darkBackdrop: [
-      createTone(0.27, Math.min(chroma, 0.015)),
-      createTone(0.33, Math.min(chroma, 0.035)),
+      createTone(0.27, backdropChroma / 2),
+      createTone(0.33, backdropChroma),
     ],
   };
 }

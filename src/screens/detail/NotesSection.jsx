@@ -64,7 +64,7 @@ export function NotesSection({fragrance, onSelectNote}) {
 
 const styles = StyleSheet.create({
   overview: {gap: 16, marginBottom: 4},
-  row: {flexDirection: 'row', alignItems: 'center'},
+  row: {flexDirection: 'row', alignItems: 'flex-start'},
   tiers: {gap: 9},
   rowTiers: {flex: 1},
 });

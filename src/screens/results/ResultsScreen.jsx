@@ -15,7 +15,6 @@ import {ScanSummary} from './ScanSummary';
 import {WardrobeMatchesSheet} from './WardrobeMatchesSheet';
 
 const CARD_STAGGER_MS = 70;
-const INITIAL_CARD_COUNT = 3;
 
 export function ResultsScreen({route}) {
   const {scanId} = route.params;
@@ -23,11 +22,8 @@ export function ResultsScreen({route}) {
   const isPro = useSelector(selectIsPro);
   const {scan, moodLabel, moodAxis, matches, lockedCount, preferencesApplied} =
     useSelector(state => selectScanResults(state, scanId));
-  // The first render has only the cards above the fold, and a rematch shows its chip first.
-  const shownMatches = useDeferredValue(
-    matches,
-    matches.slice(0, INITIAL_CARD_COUNT),
-  );
+  // A rematch shows its chip first, and the cards follow.
+  const shownMatches = useDeferredValue(matches);
   const [isWardrobeOpen, setIsWardrobeOpen] = useState(false);
   useAnnouncement(`${matches.length} matches for ${moodLabel}`);
 

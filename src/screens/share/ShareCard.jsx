@@ -66,7 +66,7 @@ export function ShareCard({
                 text={`${match.vibeScore} Vibe Score`}
               />
             )}
-            <AppText isCentered variant="caption">
+            <AppText isCentered variant="caption" style={styles.reason}>
               {match
                 ? convertToFirstPerson(match.reason)
                 : formatKeyNotes(fragrance)}
@@ -91,5 +91,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 28,
     paddingVertical: 16,
   },
+  reason: {maxWidth: 240},
   wordmark: {marginTop: 6},
 });
