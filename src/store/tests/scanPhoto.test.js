@@ -171,3 +171,18 @@ test.each([
   await app.scanPhoto(photo);
   expect(app.services.photoPicker.cleanupCount).toBe(1);
 });
+
+test('a slow model does not cost a slow scan its thumbnail', async () => {
+  delayMethod(app.services.imageProcessor, 'downscalePhoto', 3000);
+  delayMethod(app.services.sceneModel, 'classifyScene', 3000);
+  delayMethod(app.services.thumbnailStore, 'saveThumbnail', 100);
+  app.scanPhoto();
+  await app.advanceTime(5000);
+  expect(app.select(selectScans)[0].thumbnailPath).toMatch(/\.jpg$/);
+});
+
+test('a blank photo leaves no thumbnail', async () => {
+  await app.scanPhoto(SYNTHETIC_PHOTOS.blank);
+  await app.advanceTime();
+  expect(app.services.thumbnailStore.files).toEqual({});
+});

@@ -43,21 +43,28 @@ export async function processPhoto({photo, scanId, abortSignal, services}) {
     SCAN_TIMEOUT_MS,
     abortSignal,
   );
-  const sceneProbabilities = await awaitOptionalStep(
-    sceneModel.classifyScene(createSceneInput(image)),
-  );
-  if (abortSignal?.aborted) {
-    throw new Error('abortSignal was aborted');
-  }
-  const analysis = analyzePhoto(image, sceneProbabilities);
 
-  const thumbnailWrite = thumbnailStore.saveThumbnail(scanId, image.uri);
-  const thumbnailPath = await awaitOptionalStep(thumbnailWrite);
-  if (thumbnailPath === null) {
-    // No scan refers to a file that is written late.
-    thumbnailWrite
-      .then(fileName => thumbnailStore.deleteThumbnail(fileName))
-      .catch(ignoreError);
+  // Runs beside the model, so that a slow model leaves it its time.
+  const thumbnailWrite = thumbnailStore
+    .saveThumbnail(scanId, image.uri)
+    .catch(() => null);
+  let thumbnailPath = null;
+  try {
+    const sceneProbabilities = await awaitOptionalStep(
+      sceneModel.classifyScene(createSceneInput(image)),
+    );
+    if (abortSignal?.aborted) {
+      throw new Error('abortSignal was aborted');
+    }
+    const analysis = analyzePhoto(image, sceneProbabilities);
+    thumbnailPath = await awaitOptionalStep(thumbnailWrite);
+    return {analysis, thumbnailPath};
+  } finally {
+    if (thumbnailPath === null) {
+      // No scan refers to a file that is written late, or for a failed scan.
+      thumbnailWrite
+        .then(fileName => fileName && thumbnailStore.deleteThumbnail(fileName))
+        .catch(ignoreError);
+    }
   }
-  return {analysis, thumbnailPath};
 }
