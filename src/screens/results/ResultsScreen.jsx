@@ -1,4 +1,4 @@
-import {useDeferredValue, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Card} from '../../components/Card';
 import {FadeIn} from '../../components/FadeIn';
@@ -22,8 +22,6 @@ export function ResultsScreen({route}) {
   const isPro = useSelector(selectIsPro);
   const {scan, moodLabel, moodAxis, matches, lockedCount, preferencesApplied} =
     useSelector(state => selectScanResults(state, scanId));
-  // A rematch shows its chip first, and the cards follow.
-  const shownMatches = useDeferredValue(matches);
   const [isWardrobeOpen, setIsWardrobeOpen] = useState(false);
   useAnnouncement(`${matches.length} matches for ${moodLabel}`);
 
@@ -34,7 +32,7 @@ export function ResultsScreen({route}) {
   return (
     <Screen>
       <ScreenHeader title="Your matches" />
-      <ScreenBody hasBottomInset aria-busy={shownMatches !== matches}>
+      <ScreenBody hasBottomInset>
         <ScanSummary
           scan={scan}
           moodLabel={moodLabel}
@@ -47,7 +45,7 @@ export function ResultsScreen({route}) {
             message="Chosen within your match preferences."
           />
         )}
-        {shownMatches.map((match, index) => (
+        {matches.map((match, index) => (
           <FadeIn key={match.rank} delay={index * CARD_STAGGER_MS}>
             <MatchCard match={match} />
           </FadeIn>
