@@ -88,6 +88,9 @@ export class AppDriver {
 
   /** From Capture. `file` is a path or a Playwright file payload. */
   async choosePhoto(file) {
+    await this.page
+      .locator('body[data-scene-model=loaded]')
+      .waitFor({state: 'attached'});
     await this.tapButton('Choose from library');
     await this.page.getByLabel('Photo file').setInputFiles(file);
   }

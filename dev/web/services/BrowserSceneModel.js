@@ -17,4 +17,10 @@ export class BrowserSceneModel extends LiteRtSceneModel {
   constructor() {
     super(loadResources);
   }
+
+  async loadModel() {
+    await super.loadModel();
+    // Playwright waits for this, so that a slow machine does not scan on color alone.
+    document.body.dataset.sceneModel = 'loaded';
+  }
 }
