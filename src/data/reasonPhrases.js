@@ -193,7 +193,7 @@ export const REASON_TEMPLATES = {
 export const NOTE_CLAUSES = {
   warmth: {verb: 'bring', object: 'the warmth'},
   brightness: {verb: 'let', object: 'the light in'},
-  saturation: {verb: 'make', object: 'it vivid'},
+  saturation: {verb: 'give', object: 'it depth'},
   calm: {verb: 'keep', object: 'it calm'},
   energy: {verb: 'add', object: 'the spark'},
   elegance: {verb: 'lend', object: 'the polish'},

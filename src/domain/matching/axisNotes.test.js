@@ -30,7 +30,7 @@ test.each([
 test('describeAxisNotes writes a sentence for every catalog record', () => {
   for (const fragrance of FRAGRANCES) {
     expect(describeAxisNotes(fragrance, ['saturation', 'energy'])).toMatch(
-      /^[A-Z].+ vivid.+ spark\.$/,
+      /^[A-Z].+ depth.+ spark\.$/,
     );
   }
 });
