@@ -1,11 +1,4 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {IconButton} from '../../components/IconButton';
@@ -30,11 +23,9 @@ export function AtlasScreen({navigation}) {
   const [filter, setFilter] = useState(DEFAULT_ATLAS_FILTER);
   const [isSearching, setIsSearching] = useState(false);
   const [hintFragrance, setHintFragrance] = useState(null);
-  // The tapped chip or the typed letter shows first, and the grid follows.
-  const gridFilter = useDeferredValue(filter);
   const {shownFragrances, ...groupProgress} = useMemo(
-    () => filterAtlas(FRAGRANCES, collection, gridFilter),
-    [collection, gridFilter],
+    () => filterAtlas(FRAGRANCES, collection, filter),
+    [collection, filter],
   );
 
   useEffect(() => {
@@ -100,30 +91,29 @@ export function AtlasScreen({navigation}) {
           />
         </View>
       )}
-      <View aria-busy={gridFilter !== filter} style={styles.grid}>
-        <AtlasGrid
-          ref={gridRef}
-          fragrances={shownFragrances}
-          collection={collection}
-          header={
-            !isSearching && (
-              <AtlasFilters
-                filter={filter}
-                groupProgress={groupProgress}
-                onChange={changeFilter}
-              />
-            )
-          }
-          emptyState={
-            <AtlasEmptyState
-              isSearching={isSearching}
-              isGroupEmpty={groupProgress.totalCount === 0}
-              onClear={() => setFilter(DEFAULT_ATLAS_FILTER)}
+
+      <AtlasGrid
+        ref={gridRef}
+        fragrances={shownFragrances}
+        collection={collection}
+        header={
+          !isSearching && (
+            <AtlasFilters
+              filter={filter}
+              groupProgress={groupProgress}
+              onChange={changeFilter}
             />
-          }
-          onSelectFragrance={openFragrance}
-        />
-      </View>
+          )
+        }
+        emptyState={
+          <AtlasEmptyState
+            isSearching={isSearching}
+            isGroupEmpty={groupProgress.totalCount === 0}
+            onClear={() => setFilter(DEFAULT_ATLAS_FILTER)}
+          />
+        }
+        onSelectFragrance={openFragrance}
+      />
       {hintFragrance && (
         <HintSheet
           fragrance={hintFragrance}
@@ -136,6 +126,5 @@ export function AtlasScreen({navigation}) {
 
 const styles = StyleSheet.create({
   searchButton: {marginRight: -8},
-  grid: {flex: 1},
   search: {paddingHorizontal: GUTTER, paddingBottom: 12},
 });
