@@ -31,6 +31,8 @@ function findSmallControls(page) {
   return controls.evaluateAll(
     (elements, minSize) =>
       elements
+        // A toast or a celebration can end between the query and this callback.
+        .filter(element => element.isConnected)
         .filter(
           ({offsetWidth, offsetHeight}) =>
             Math.min(offsetWidth, offsetHeight) < minSize,
