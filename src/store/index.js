@@ -9,6 +9,7 @@ export {
 } from './events';
 export {dismissToast, showToast} from './slices/toast';
 export {purchasePro, restorePurchases} from './thunks/billing';
+export {deleteTemporaryFiles} from './thunks/files';
 export {claimQuest, recordActivity, revealDailyScent} from './thunks/game';
 export {retryStorageRead, startApp, stopApp} from './thunks/lifecycle';
 export {openScan, rematchScan} from './thunks/results';

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {Image, StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
@@ -8,7 +8,7 @@ import {Screen, ScreenBody, ScreenFooter} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {hasActivePreferences} from '../../domain/preferences';
 import {useServices} from '../../hooks/useServices';
-import {selectPreferences} from '../../store';
+import {deleteTemporaryFiles, selectPreferences} from '../../store';
 import {ignoreError} from '../../store/promises';
 import {RADIUS, useTheme} from '../../theme';
 import {CaptureIntro} from './CaptureIntro';
@@ -17,18 +17,19 @@ import {PickerFailure} from './PickerFailure';
 /** The chosen photo is a route parameter, so that Analyzing can clear it after a failure. */
 export function CaptureScreen({navigation, route}) {
   const photo = route.params?.photo;
+  const dispatch = useDispatch();
   const {colors} = useTheme();
   const {photoPicker, sceneModel} = useServices();
   const preferences = useSelector(selectPreferences);
   const [failureStatus, setFailureStatus] = useState(null);
 
   useEffect(() => {
-    // A scan loads the model again if this fails, and a launch deletes the files again.
+    // A scan loads the model again if this fails.
     sceneModel.loadModel().catch(ignoreError);
     return () => {
-      photoPicker.deleteTemporaryFiles().catch(ignoreError);
+      dispatch(deleteTemporaryFiles());
     };
-  }, [photoPicker, sceneModel]);
+  }, [dispatch, sceneModel]);
 
   async function showPickerResult(pendingResult) {
     const result = await pendingResult.catch(() => ({status: 'unreadable'}));
