@@ -47,7 +47,7 @@ export function createTaste(overrides) {
   };
 }
 
-export const fractionArbitrary = fc.nat(1000).map(value => value / 1000);
+const fractionArbitrary = fc.nat(1000).map(value => value / 1000);
 
 export const vibeArbitrary = fc.record(
   createVibeVector(() => fractionArbitrary),

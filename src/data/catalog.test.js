@@ -9,7 +9,7 @@ function countFragrances(predicate) {
   return FRAGRANCES.filter(predicate).length;
 }
 
-function averageAxis(axis, season) {
+function computeSeasonMean(axis, season) {
   const values = FRAGRANCES.filter(fragrance =>
     fragrance.season.includes(season),
   ).map(({vibeVector}) => vibeVector[axis]);
@@ -52,7 +52,7 @@ test.each(REGIONS)('no house exceeds two fifths of the %s region', region => {
   expect(Math.max(...recordCounts) / houses.length).toBeLessThanOrEqual(0.4);
 });
 
-test.each(FAMILIES)('the %s family leads at least 25 records', family => {
+test.each(FAMILIES)('%s is the main family of at least 25 records', family => {
   expect(
     countFragrances(({families}) => families[0] === family),
   ).toBeGreaterThanOrEqual(25);
@@ -75,13 +75,15 @@ test('no two vectors are equal', () => {
 
 test('winter scents are warmer than summer scents', () => {
   expect(
-    averageAxis('warmth', 'winter') - averageAxis('warmth', 'summer'),
+    computeSeasonMean('warmth', 'winter') -
+      computeSeasonMean('warmth', 'summer'),
   ).toBeGreaterThan(0.2);
 });
 
 test('winter scents are darker than summer scents', () => {
   expect(
-    averageAxis('brightness', 'summer') - averageAxis('brightness', 'winter'),
+    computeSeasonMean('brightness', 'summer') -
+      computeSeasonMean('brightness', 'winter'),
   ).toBeGreaterThan(0.2);
 });
 

@@ -1,4 +1,4 @@
-import {FRAGRANCES} from './catalog';
+import {FRAGRANCES, listNotes} from './catalog';
 import {getNote, NOTE_NAMES} from './notes';
 import {AXES} from './taxonomy';
 
@@ -18,11 +18,7 @@ test('getNote returns undefined for an unknown name', () => {
 });
 
 test('the lexicon holds exactly the notes that the catalog uses', () => {
-  const usedNames = FRAGRANCES.flatMap(({topNotes, heartNotes, baseNotes}) => [
-    ...topNotes,
-    ...heartNotes,
-    ...baseNotes,
-  ]);
+  const usedNames = FRAGRANCES.flatMap(listNotes);
   expect(new Set(NOTE_NAMES)).toEqual(new Set(usedNames));
 });
 

@@ -2,7 +2,8 @@
 // arithmetic is in UTC, because Hermes caches the local time zone of `Date`.
 
 export const MS_PER_MINUTE = 60 * 1000;
-export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
 export const DAYS_PER_WEEK = 7;
 
 /** A recorded date further ahead of the device than this came from a wrong clock. */

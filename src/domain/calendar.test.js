@@ -4,9 +4,9 @@ import {
   addDays,
   countDaysBetween,
   getEndOfDate,
+  getLaterDate,
   getLocalDate,
   getTimestampAtLocalTime,
-  getLaterDate,
   getWeekStart,
   isRecordedDateImplausible,
   listDates,
@@ -51,12 +51,9 @@ test.each([
   [null, '2027-06-07'],
   ['2027-06-06', '2027-06-07'],
   ['2027-06-08', '2027-06-08'],
-])(
-  'getLaterDate on 7 June with maxRecordedDate %s is %s',
-  (maxRecordedDate, expected) => {
-    expect(getLaterDate('2027-06-07', maxRecordedDate)).toBe(expected);
-  },
-);
+])('getLaterDate of 7 June and %s is %s', (otherDate, expected) => {
+  expect(getLaterDate('2027-06-07', otherDate)).toBe(expected);
+});
 
 test.each([
   ['2027-06-14', false],

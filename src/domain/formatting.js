@@ -2,10 +2,9 @@ import {
   countDaysBetween,
   DAYS_PER_WEEK,
   MS_PER_DAY,
+  MS_PER_HOUR,
   MS_PER_MINUTE,
 } from './calendar';
-
-const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 
 // Not Intl, which takes milliseconds for each date, and Home formats a dozen at launch.
 const WEEKDAY_NAMES = [

@@ -1,3 +1,4 @@
+import {MS_PER_HOUR} from './calendar';
 import {
   convertToFirstPerson,
   formatMatchesLeft,
@@ -5,8 +6,6 @@ import {
   formatTimeLeft,
   formatTimeOfDay,
 } from './formatting';
-
-const MS_PER_HOUR = 3600000;
 
 test.each([
   ['2027-06-11', 'Today'],

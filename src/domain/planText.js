@@ -6,7 +6,7 @@ export const PLANS = {
   lifetime: {name: 'Lifetime', period: null},
 };
 
-/** Words a store product for the Paywall. The price and the trial come from the store. */
+/** Returns the Paywall's texts for a store product. The price and the trial come from the store. */
 export function describePlan({plan, displayPrice, trialDayCount}) {
   const {name, period} = PLANS[plan];
   if (period === null) {

@@ -31,7 +31,7 @@ function hasAnyNote({topNotes, heartNotes, baseNotes}, noteNames) {
   );
 }
 
-/** Returns the fragrances that break no preference, in order. An avoided note also excludes its variants. */
+/** Returns the fragrances that violate no preference, in order. An avoided note also excludes its variants. */
 export function filterByPreferences(
   fragrances,
   {priceTier, regions, avoidedNotes},

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {FRAGRANCES} from '../data/catalog';
+import {FRAGRANCES, listNotes} from '../data/catalog';
 import {NOTE_NAMES} from '../data/notes';
 import {REGIONS} from '../data/taxonomy';
 import {
@@ -10,7 +10,7 @@ import {
 } from './preferences';
 import {PRICE_TIERS} from './price';
 
-function filterWith(changes, fragrances = FRAGRANCES) {
+function filterFragrances(changes, fragrances = FRAGRANCES) {
   return filterByPreferences(fragrances, {...DEFAULT_PREFERENCES, ...changes});
 }
 
@@ -24,7 +24,7 @@ function createFragranceWithNote(noteName) {
 }
 
 test('the default preferences keep the whole catalog', () => {
-  expect(filterWith({})).toEqual(FRAGRANCES);
+  expect(filterFragrances({})).toEqual(FRAGRANCES);
 });
 
 test('the default preferences are inactive', () => {
@@ -40,14 +40,19 @@ test.each([
 });
 
 test('two regions keep the records of both', () => {
-  expect(filterWith({regions: ['German', 'Mexican']})).toHaveLength(90 + 60);
+  expect(filterFragrances({regions: ['German', 'Mexican']})).toHaveLength(
+    90 + 60,
+  );
 });
 
-test.each(REGIONS)('the budget tier leaves enough %s candidates', region => {
-  expect(
-    filterWith({priceTier: 'budget', regions: [region]}).length,
-  ).toBeGreaterThanOrEqual(MIN_CANDIDATE_COUNT);
-});
+test.each(REGIONS)(
+  'the budget tier leaves at least 5 %s candidates',
+  region => {
+    expect(
+      filterFragrances({priceTier: 'budget', regions: [region]}).length,
+    ).toBeGreaterThanOrEqual(MIN_CANDIDATE_COUNT);
+  },
+);
 
 test.each([
   ['Vanilla', 'Vanilla'],
@@ -58,7 +63,9 @@ test.each([
   ['White flowers', 'Tuberose'],
 ])('avoiding %s excludes %s', (avoidedNote, noteName) => {
   const fragrances = [createFragranceWithNote(noteName)];
-  expect(filterWith({avoidedNotes: [avoidedNote]}, fragrances)).toEqual([]);
+  expect(filterFragrances({avoidedNotes: [avoidedNote]}, fragrances)).toEqual(
+    [],
+  );
 });
 
 test.each([
@@ -69,27 +76,29 @@ test.each([
   ['Bourbon vanilla', 'Vanilla'],
 ])('avoiding %s keeps %s', (avoidedNote, noteName) => {
   const fragrances = [createFragranceWithNote(noteName)];
-  expect(filterWith({avoidedNotes: [avoidedNote]}, fragrances)).toEqual(
+  expect(filterFragrances({avoidedNotes: [avoidedNote]}, fragrances)).toEqual(
     fragrances,
   );
 });
 
 test('a stored note that the lexicon lacks excludes nothing', () => {
-  expect(filterWith({avoidedNotes: ['Removed note']})).toEqual(FRAGRANCES);
+  expect(filterFragrances({avoidedNotes: ['Removed note']})).toEqual(
+    FRAGRANCES,
+  );
 });
 
-test('no candidate breaks a preference', () => {
+test('no candidate violates a preference', () => {
   fc.assert(
     fc.property(
       fc.constantFrom(...PRICE_TIERS),
       fc.subarray(REGIONS, {minLength: 1}),
       fc.subarray(NOTE_NAMES, {maxLength: 8}),
       ({id, ceilings}, regions, avoidedNotes) =>
-        filterWith({priceTier: id, regions, avoidedNotes}).every(
-          ({priceMin, currency, region, topNotes, heartNotes, baseNotes}) =>
-            priceMin <= ceilings[currency] &&
-            regions.includes(region) &&
-            [...topNotes, ...heartNotes, ...baseNotes].every(
+        filterFragrances({priceTier: id, regions, avoidedNotes}).every(
+          fragrance =>
+            fragrance.priceMin <= ceilings[fragrance.currency] &&
+            regions.includes(fragrance.region) &&
+            listNotes(fragrance).every(
               noteName => !avoidedNotes.includes(noteName),
             ),
         ),

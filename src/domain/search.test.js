@@ -72,7 +72,7 @@ test.each(['', '   '])(
 );
 
 test.each(['.*', '(', '[', '\\', '香水', '🌹'])(
-  'the query "%s" is text that no name has',
+  'the query "%s" finds nothing',
   query => {
     expect(searchNames(query)).toEqual([]);
   },
@@ -95,9 +95,5 @@ test('searchNotes returns every note for a blank query', () => {
 });
 
 test('a fragrance is found by one of its notes together with its house', () => {
-  const names = searchFragrances(FRAGRANCES, 'diptyque fig leaf').map(
-    ({name}) => name,
-  );
-
-  expect(names).toContain('Philosykos');
+  expect(searchNames('diptyque fig leaf')).toContain('Philosykos');
 });

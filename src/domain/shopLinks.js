@@ -15,7 +15,7 @@ export function createShopLink({name, house}, shopId) {
 }
 
 /**
- * Returns the fragrance's links, led by one search in the user's market when that is another one.
+ * Returns the fragrance's links, preceded by one search in the user's market when that is another one.
  * `regionCode` is the device's ISO country code; null and unlisted codes count as the US.
  */
 export function getShopLinks(fragrance, regionCode) {

@@ -54,7 +54,7 @@ test.each([
   ['BR', 'Mercado Livre'],
   ['JP', 'Amazon.com'],
   [null, 'Amazon.com'],
-])('getShopLinks for region code %s leads with %s', (regionCode, label) => {
+])('getShopLinks for region code %s starts with %s', (regionCode, label) => {
   expect(getShopLinks(FRENCH_FRAGRANCE, regionCode)).toEqual([
     {label, url: expect.stringContaining('Dior%20Sauvage')},
     ...FRENCH_FRAGRANCE.shopLinks,

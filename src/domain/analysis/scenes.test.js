@@ -50,7 +50,7 @@ test('getConfidentSceneLabel returns null without model output', () => {
   expect(getConfidentSceneLabel(getScenePredictions(null))).toBeNull();
 });
 
-test('computeOutfitShare sums the outfit labels', () => {
+test('computeOutfitShare is 1 when the outfit labels sum to 0.6', () => {
   const predictions = createPredictions({
     dress: 0.3,
     casual_outfit: 0.3,

@@ -32,13 +32,13 @@ function computeLargestAxisRange(analyses) {
   );
 }
 
-test('the clothes lead the palette of an outfit photo', () => {
+test('the first palette color of an outfit photo is that of the clothes', () => {
   expect(
     analyzePortrait({clothesHex: NAVY, wallHex: ORANGE}).paletteHex[0],
   ).toBe(NAVY);
 });
 
-test('the wall leads the palette of a room photo', () => {
+test('the first palette color of a room photo is that of the wall', () => {
   const analysis = analyzePortrait(
     {clothesHex: NAVY, wallHex: ORANGE},
     'living_room',
@@ -63,13 +63,13 @@ test.each([NAVY, '#FAFAFA', '#B0172F', '#777674'])(
   },
 );
 
-test('a camel coat leads the palette although skin has similar colors', () => {
+test('a camel coat is the first palette color although skin is similar', () => {
   expect(analyzePortrait({clothesHex: '#B98D5B'}).paletteHex[0]).toBe(
     '#B98D5B',
   );
 });
 
-test('a white outfit leads the palette against a white wall', () => {
+test('a white outfit is the first palette color against a white wall', () => {
   const analysis = analyzePortrait({clothesHex: '#F2F2F2', wallHex: '#F2F2F2'});
   expect(analysis.paletteHex[0]).toBe('#F2F2F2');
 });

@@ -20,7 +20,7 @@ test('every badge title fits a column of the grid', () => {
   expect(BADGES.filter(badge => badge.title.length > 11)).toEqual([]);
 });
 
-test("no collecting badge is within reach of a free user's first day", () => {
+test("every collection threshold exceeds a free user's first-day count", () => {
   const thresholds = BADGES.filter(badge =>
     ['collection', 'regions', 'families'].includes(badge.category),
   ).map(badge => badge.criteria.threshold);

@@ -9,7 +9,7 @@ const DIGEST = createHash('sha256')
   .digest('hex');
 const HASHED_INDEX = parseInt(DIGEST.slice(0, 13), 16) % 578;
 
-function pickWithCollected(collectedFragrances) {
+function pickFragrance(collectedFragrances) {
   return pickDailyFragrance({
     date: DATE,
     installId: INSTALL_ID,
@@ -19,19 +19,19 @@ function pickWithCollected(collectedFragrances) {
 }
 
 test('the pick is hash(date + installId) mod 578', () => {
-  expect(pickWithCollected([])).toBe(FRAGRANCES[HASHED_INDEX]);
+  expect(pickFragrance([])).toBe(FRAGRANCES[HASHED_INDEX]);
 });
 
 test('the pick moves forward past a collected fragrance', () => {
-  expect(pickWithCollected([FRAGRANCES[HASHED_INDEX]])).toBe(
+  expect(pickFragrance([FRAGRANCES[HASHED_INDEX]])).toBe(
     FRAGRANCES[HASHED_INDEX + 1],
   );
 });
 
 test('the pick wraps around the end of the catalog', () => {
-  expect(pickWithCollected(FRAGRANCES.slice(HASHED_INDEX))).toBe(FRAGRANCES[0]);
+  expect(pickFragrance(FRAGRANCES.slice(HASHED_INDEX))).toBe(FRAGRANCES[0]);
 });
 
 test('a full collection gives the hashed fragrance', () => {
-  expect(pickWithCollected(FRAGRANCES)).toBe(FRAGRANCES[HASHED_INDEX]);
+  expect(pickFragrance(FRAGRANCES)).toBe(FRAGRANCES[HASHED_INDEX]);
 });

@@ -1,12 +1,14 @@
 import GLYPH_MAP from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import {createStoredQuest} from '../../../dev/testing/storeFixtures';
-import {FRAGRANCES} from '../../data/catalog';
+import {FRAGRANCES, listNotes} from '../../data/catalog';
 import {QUEST_TEMPLATES} from '../../data/questTemplates';
+import {listDates} from '../calendar';
 import {
   advanceQuests,
   describeQuest,
   generateQuests,
   isQuestCurrent,
+  pruneQuests,
 } from './quests';
 
 const MONDAY = '2027-06-07';
@@ -44,7 +46,7 @@ function findMaxTarget(metric, {period, date = MONDAY, ...playerFields}) {
 test.each([
   ['daily', 12],
   ['weekly', 6],
-])('there are enough %s templates', (period, minCount) => {
+])('the %s period has at least %i templates', (period, minCount) => {
   const templates = QUEST_TEMPLATES.filter(
     template => template.period === period,
   );
@@ -57,7 +59,7 @@ test('every template icon is in the icon font', () => {
   );
 });
 
-test("a day's quests lead to three different screens", () => {
+test("a day's quests have three different destinations", () => {
   const quests = generateQuests({
     period: 'daily',
     date: MONDAY,
@@ -85,21 +87,18 @@ test.each([
   [MONDAY, 4],
   [SATURDAY, 2],
   [SUNDAY, 0],
-])('a week first opened on %s asks for scans on %i days', (date, expected) => {
+])('a week first opened on %s has a scanDay target of %i', (date, expected) => {
   expect(findMaxTarget('scanDay', {period: 'weekly', date})).toBe(expected);
 });
 
-test('a collecting quest asks for no more than the Atlas lacks', () => {
+test('the collect target is at most uncollectedCount', () => {
   expect(
     findMaxTarget('collect', {period: 'weekly', uncollectedCount: 3}),
   ).toBe(3);
 });
 
 test('any one fragrance has enough notes for the notes quest', () => {
-  const noteCounts = FRAGRANCES.map(
-    ({topNotes, heartNotes, baseNotes}) =>
-      new Set([...topNotes, ...heartNotes, ...baseNotes]).size,
-  );
+  const noteCounts = FRAGRANCES.map(fragrance => listNotes(fragrance).length);
   expect(findMaxTarget('viewNote', {period: 'daily'})).toBeLessThanOrEqual(
     Math.min(...noteCounts),
   );
@@ -126,6 +125,20 @@ describe('advanceQuests', () => {
 
   test('ignores an expired quest', () => {
     expect(getProgress({date: SUNDAY, keys: ['Rose']})).toBe(0);
+  });
+});
+
+describe('pruneQuests', () => {
+  const quests = listDates(MONDAY, 40).map(periodStart =>
+    createStoredQuest({templateId: 'scanPhoto', periodStart}),
+  );
+
+  test('keeps the newest 30 quests', () => {
+    expect(pruneQuests(quests, null)).toEqual(quests.slice(-30));
+  });
+
+  test('keeps an older quest of maxRecordedDate', () => {
+    expect(pruneQuests(quests, MONDAY)).toContain(quests[0]);
   });
 });
 

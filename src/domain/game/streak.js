@@ -56,15 +56,15 @@ export function updateStreak(streak, day) {
   const current = getDisplayedStreak(streak, day) + 1;
   const isContinued = current > 1;
   const spentCount = isContinued ? countMissedDays(streak, day) : 0;
-  const keptCount = streak.freezeCount - spentCount;
+  const unspentCount = streak.freezeCount - spentCount;
   const isFreezeEarned =
-    current % STREAK_DAYS_PER_FREEZE === 0 && keptCount < MAX_FREEZE_COUNT;
+    current % STREAK_DAYS_PER_FREEZE === 0 && unspentCount < MAX_FREEZE_COUNT;
   const earnedCount = isFreezeEarned ? 1 : 0;
 
   return {
     current,
     best: Math.max(streak.best, current),
-    freezeCount: keptCount + earnedCount,
+    freezeCount: unspentCount + earnedCount,
     lastActiveDate: date,
     lastUtcOffsetMinutes: utcOffsetMinutes,
     recentDays: [

@@ -34,10 +34,20 @@ describe('updateStreak', () => {
     ).toMatchObject({current: 5, freezeCount: 0});
   });
 
-  test('resets to 1 and keeps freezes that cannot cover the missed days', () => {
-    expect(
-      updateStreak(createStreak(4, 1), createDay('2027-06-10')),
-    ).toMatchObject({current: 1, best: 4, freezeCount: 1});
+  describe('with fewer freezes than missed days', () => {
+    const streak = updateStreak(createStreak(4, 1), createDay('2027-06-10'));
+
+    test('resets to 1', () => {
+      expect(streak.current).toBe(1);
+    });
+
+    test('keeps the best streak', () => {
+      expect(streak.best).toBe(4);
+    });
+
+    test('spends no freeze', () => {
+      expect(streak.freezeCount).toBe(1);
+    });
   });
 
   test.each([

@@ -8,7 +8,7 @@ test('describeAxisNotes names the strongest note of each axis', () => {
   );
 });
 
-test('describeAxisNotes names a note once when it leads both axes', () => {
+test('describeAxisNotes names a note once when it is the strongest on both axes', () => {
   const sentence = describeAxisNotes(createFragrance(), [
     'brightness',
     'energy',

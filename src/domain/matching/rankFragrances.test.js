@@ -14,7 +14,7 @@ import {computeArchetypeBonus} from './archetypeBonus';
 import {computeColorOverlap, createSwatches} from './colorOverlap';
 import {rankFragrances} from './rankFragrances';
 
-function rankWithDefaults(options) {
+function rankCandidates(options) {
   return rankFragrances({
     analysis: createAnalysis(),
     taste: createTaste(),
@@ -68,7 +68,7 @@ test('vibeScore is 60% cosine, 25% color overlap and 15% archetype bonus', () =>
 test('vibeScore and its parts are integers from 0 to 100', () => {
   fc.assert(
     fc.property(analysisArbitrary, tasteArbitrary, (analysis, taste) =>
-      rankWithDefaults({analysis, taste})
+      rankCandidates({analysis, taste})
         .flatMap(({vibeScore, parts}) => [vibeScore, ...Object.values(parts)])
         .every(value => Number.isInteger(value) && value >= 0 && value <= 100),
     ),
@@ -80,8 +80,8 @@ test('rankFragrances does not depend on the order of the candidates', () => {
   const fragrances = [...FRAGRANCES].reverse();
   fc.assert(
     fc.property(analysisArbitrary, analysis => {
-      expect(rankWithDefaults({analysis, fragrances})).toEqual(
-        rankWithDefaults({analysis}),
+      expect(rankCandidates({analysis, fragrances})).toEqual(
+        rankCandidates({analysis}),
       );
     }),
     PROPERTY_OPTIONS,
@@ -89,7 +89,7 @@ test('rankFragrances does not depend on the order of the candidates', () => {
 });
 
 test('rankFragrances sorts by descending score', () => {
-  const scores = rankWithDefaults({count: FRAGRANCES.length}).map(
+  const scores = rankCandidates({count: FRAGRANCES.length}).map(
     match => match.vibeScore,
   );
   expect(scores).toEqual([...scores].sort((first, second) => second - first));
@@ -101,23 +101,23 @@ test('rankFragrances orders equal rounded scores by id', () => {
     id: 'a',
     vibeVector: {...exactMatch.vibeVector, calm: 0.69},
   });
-  const matches = rankWithDefaults({fragrances: [exactMatch, nearMatch]});
+  const matches = rankCandidates({fragrances: [exactMatch, nearMatch]});
   expect(matches.map(match => match.fragranceId)).toEqual(['a', 'b']);
 });
 
 test('rankFragrances returns ranks 1 to 5 by default', () => {
-  expect(rankWithDefaults().map(match => match.rank)).toEqual([1, 2, 3, 4, 5]);
+  expect(rankCandidates().map(match => match.rank)).toEqual([1, 2, 3, 4, 5]);
 });
 
 test.each([0, 1, 4])(
   'rankFragrances returns all of %i candidates',
   candidateCount => {
     const fragrances = FRAGRANCES.slice(0, candidateCount);
-    expect(rankWithDefaults({fragrances})).toHaveLength(candidateCount);
+    expect(rankCandidates({fragrances})).toHaveLength(candidateCount);
   },
 );
 
 test('rankFragrances gives an all-zero vector a mood part of 0', () => {
   const analysis = createAnalysis({features: createVibeVector(() => 0)});
-  expect(rankWithDefaults({analysis})[0].parts.mood).toBe(0);
+  expect(rankCandidates({analysis})[0].parts.mood).toBe(0);
 });

@@ -93,7 +93,7 @@ test('a reason names the palette color that the fragrance shares', () => {
   expect(reason).toContain('terracotta');
 });
 
-test('a reason skips a color that is hardly part of the subject', () => {
+test('a reason skips a color with a weight of 0.04', () => {
   const {reason} = explainMatch({
     paletteHex: ['#2388D0', '#C0664A'],
     paletteWeights: [0.96, 0.04],
