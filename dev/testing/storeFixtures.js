@@ -1,10 +1,24 @@
 import {FakeClock} from '../fakes/FakeClock';
 import {MemoryStorage} from '../fakes/MemoryStorage';
 import {StoreDriver} from './StoreDriver';
-// What version 1 of the app stored. Never edit it: it stands for users' data.
+// The released storage format. Never edit it: users' devices hold such data.
 import VERSION_1_DATA from './storedDataV1.json';
 
 export {VERSION_1_DATA};
+
+export const VERSION_1_KEYS = Object.keys(VERSION_1_DATA);
+
+export const getSliceName = key => key.split('.')[0];
+
+/** Returns the fixture's values by slice name, without that of `excludedKey`. */
+export function getVersion1SlicesExcept(excludedKey) {
+  return Object.fromEntries(
+    VERSION_1_KEYS.filter(key => key !== excludedKey).map(key => [
+      getSliceName(key),
+      VERSION_1_DATA[key],
+    ]),
+  );
+}
 
 /** Returns an app that is not started yet, on the device and at the time that stored VERSION_1_DATA. */
 export function createVersion1Driver() {

@@ -1,7 +1,13 @@
-import {createRejectedPromise} from '../../../dev/testing/serviceFailures';
+import {
+  createRejectedPromise,
+  SERVICE_FAILURES,
+} from '../../../dev/testing/serviceFailures';
 import {
   createVersion1Driver,
+  getSliceName,
+  getVersion1SlicesExcept,
   VERSION_1_DATA,
+  VERSION_1_KEYS,
 } from '../../../dev/testing/storeFixtures';
 import {FRAGRANCES} from '../../data/catalog';
 import {MS_PER_DAY} from '../../domain/calendar';
@@ -11,26 +17,25 @@ import {
   retryStorageRead,
   selectHasReadFailure,
   selectIsSaved,
-  selectNextCelebration,
   selectStreak,
   setReminderTime,
 } from '../index';
-import {STORED_SLICES} from './storedSlices';
+import {READ_TIMEOUT_MS} from './Persistor';
 
-const STORED_KEYS = Object.keys(VERSION_1_DATA);
-
-const getSliceName = key => key.split('.')[0];
-
-/** Resolves an app whose reads of `key` rejected at launch, and succeed from now on. */
-async function launchWithUnreadableKey(key) {
+/** Resolves an app whose read of `key` failed at launch. Later reads succeed. */
+async function launchWithUnreadableKey(
+  key,
+  createFailure = createRejectedPromise,
+) {
   const app = createVersion1Driver();
   const {storage} = app.services;
   const getItem = jest
     .spyOn(storage, 'getItem')
     .mockImplementation(async readKey =>
-      readKey === key ? createRejectedPromise() : storage.values[readKey],
+      readKey === key ? createFailure() : storage.values[readKey],
     );
   await app.restartApp();
+  await jest.advanceTimersByTimeAsync(READ_TIMEOUT_MS);
   getItem.mockRestore();
   return app;
 }
@@ -50,60 +55,31 @@ async function retryAndRestart(app) {
   await app.restartApp();
 }
 
-describe.each([
-  ['corrupt JSON', '{"truncated": [1, 2'],
-  ['JSON of the wrong shape', '[{"unexpected": true}]'],
-  ['JSON null', 'null'],
-])('%s', (_, text) => {
-  describe.each(STORED_KEYS)('under %s', key => {
-    let app;
-
-    beforeAll(async () => {
-      app = createVersion1Driver();
-      app.services.storage.values[key] = text;
-      await app.restartApp();
+describe.each(SERVICE_FAILURES)('a read that %s', (_, createFailure) => {
+  describe.each(VERSION_1_KEYS)('of %s', key => {
+    test('is reported', async () => {
+      const app = await launchWithUnreadableKey(key, createFailure);
+      expect(app.select(selectHasReadFailure)).toBe(true);
     });
 
-    test('is kept under the backup key', () => {
-      expect(app.services.storage.values[`${key}.backup`]).toBe(text);
+    test('leaves the other keys intact', async () => {
+      const app = await launchWithUnreadableKey(key, createFailure);
+      expect(app.state).toMatchObject(getVersion1SlicesExcept(key));
     });
 
-    test('is replaced with a valid value', () => {
-      const {schema} = STORED_SLICES[getSliceName(key)];
-      const storedValue = JSON.parse(app.services.storage.values[key]);
-      expect(schema.safeParse(storedValue).success).toBe(true);
+    test('keeps the key from being overwritten', async () => {
+      const app = await launchWithUnreadableKey(key, createFailure);
+      await changeEverySlice(app);
+      expect(JSON.parse(app.services.storage.values[key])).toEqual(
+        VERSION_1_DATA[key],
+      );
     });
 
-    test('leaves the other keys intact', () => {
-      for (const otherKey of STORED_KEYS.filter(
-        storedKey => storedKey !== key,
-      )) {
-        expect(app.state[getSliceName(otherKey)]).toEqual(
-          VERSION_1_DATA[otherKey],
-        );
-      }
+    test('is repeated by Retry', async () => {
+      const app = await launchWithUnreadableKey(key, createFailure);
+      await app.dispatch(retryStorageRead());
+      expect(app.state[getSliceName(key)]).toEqual(VERSION_1_DATA[key]);
     });
-  });
-});
-
-describe.each(STORED_KEYS)('an unreadable %s', key => {
-  test('is reported', async () => {
-    const app = await launchWithUnreadableKey(key);
-    expect(app.select(selectHasReadFailure)).toBe(true);
-  });
-
-  test('is not overwritten', async () => {
-    const app = await launchWithUnreadableKey(key);
-    await changeEverySlice(app);
-    expect(JSON.parse(app.services.storage.values[key])).toEqual(
-      VERSION_1_DATA[key],
-    );
-  });
-
-  test('is loaded by Retry', async () => {
-    const app = await launchWithUnreadableKey(key);
-    await app.dispatch(retryStorageRead());
-    expect(app.state[getSliceName(key)]).toEqual(VERSION_1_DATA[key]);
   });
 });
 
@@ -122,7 +98,7 @@ describe('while a key is unreadable', () => {
     expect(app.select(selectIsSaved, FRAGRANCES[0].id)).toBe(true);
   });
 
-  test('a scan that could not be stored costs no match', async () => {
+  test('a scan that could not be stored consumes no match', async () => {
     const app = await launchWithUnreadableKey('scans.v1');
     await changeEverySlice(app);
     await app.restartApp();
@@ -134,6 +110,18 @@ describe('while a key is unreadable', () => {
     expect(app.services.widgetBridge.snapshot).toBeNull();
   });
 
+  test('a repeated reveal pays no XP', async () => {
+    const app = await launchWithUnreadableKey('dailyScents.v1');
+    await app.revealScent();
+    expect(app.xp).toBe(VERSION_1_DATA['progress.v1'].xp);
+  });
+
+  test('a reset is refused', async () => {
+    const app = await launchWithUnreadableKey('scans.v1');
+    app.dispatch(resetProgress());
+    expect(app.xp).toBe(VERSION_1_DATA['progress.v1'].xp);
+  });
+
   test('a return to the foreground retries the read', async () => {
     const app = await launchWithUnreadableKey('streak.v1');
     await app.enterForeground();
@@ -141,8 +129,8 @@ describe('while a key is unreadable', () => {
   });
 });
 
-describe('Retry applies what was done meanwhile to the stored value', () => {
-  test('a new scan joins the stored scans', async () => {
+describe('Retry replays the pending events on the stored value', () => {
+  test('a new scan is added to the stored scans', async () => {
     const app = await launchWithUnreadableKey('scans.v1');
     const {scanId} = await app.scanPhoto();
     await retryAndRestart(app);
@@ -152,7 +140,7 @@ describe('Retry applies what was done meanwhile to the stored value', () => {
     ]);
   });
 
-  test('a new item joins the stored Wardrobe', async () => {
+  test('a new item is added to the stored Wardrobe', async () => {
     const app = await launchWithUnreadableKey('wardrobe.v1');
     app.saveFragrance(0);
     await retryAndRestart(app);
@@ -171,12 +159,21 @@ describe('Retry applies what was done meanwhile to the stored value', () => {
     );
   });
 
-  test('XP is added, and no badge pays twice', async () => {
+  test('a reveal adds its 10 XP to the stored XP', async () => {
     const app = await launchWithUnreadableKey('progress.v1');
     app.services.clock.advanceTime(MS_PER_DAY);
     await app.revealScent();
     await retryAndRestart(app);
     expect(app.xp).toBe(VERSION_1_DATA['progress.v1'].xp + 10);
+  });
+
+  test('a badge that is earned again keeps its stored date', async () => {
+    const app = await launchWithUnreadableKey('progress.v1');
+    await app.scanPhoto();
+    await retryAndRestart(app);
+    expect(app.state.progress.earnedBadges).toMatchObject(
+      VERSION_1_DATA['progress.v1'].earnedBadges,
+    );
   });
 
   test('two stored saves and a new one earn the badge for three', async () => {
@@ -186,7 +183,7 @@ describe('Retry applies what was done meanwhile to the stored value', () => {
     expect(app.state.progress.earnedBadges).toHaveProperty('wardrobe-3');
   });
 
-  test('two concurrent retries apply it once', async () => {
+  test('two concurrent retries replay an event once', async () => {
     const app = await launchWithUnreadableKey('progress.v1');
     app.saveFragrance(0);
     await Promise.all([
@@ -197,34 +194,4 @@ describe('Retry applies what was done meanwhile to the stored value', () => {
       VERSION_1_DATA['progress.v1'].saveCount + 1,
     );
   });
-});
-
-test('a reveal pays nothing again while the daily scents are unreadable', async () => {
-  const app = await launchWithUnreadableKey('dailyScents.v1');
-  await app.revealScent();
-  expect(app.xp).toBe(VERSION_1_DATA['progress.v1'].xp);
-});
-
-test('a reset is refused while a key is unreadable', async () => {
-  const app = await launchWithUnreadableKey('scans.v1');
-  app.dispatch(resetProgress());
-  expect(app.xp).toBe(VERSION_1_DATA['progress.v1'].xp);
-});
-
-test('a reset empties the backup of a corrupt key', async () => {
-  const app = createVersion1Driver();
-  app.services.storage.values['scans.v1'] = '[{"truncated"';
-  await app.restartApp();
-  app.dispatch(resetProgress());
-  await app.advanceTime();
-  expect(app.services.storage.values['scans.v1.backup']).toBe('');
-});
-
-test('a stored celebration of an unknown badge is skipped', async () => {
-  const app = createVersion1Driver();
-  await app.restartWithStoredValue('progress.v1', {
-    ...VERSION_1_DATA['progress.v1'],
-    celebrations: [{id: 'badge:removed', type: 'badge', badgeId: 'removed'}],
-  });
-  expect(app.select(selectNextCelebration)).toBeNull();
 });

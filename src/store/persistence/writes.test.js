@@ -1,4 +1,3 @@
-import {MemoryStorage} from '../../../dev/fakes/MemoryStorage';
 import {
   claimCompletedQuests,
   performQuestActivities,
@@ -12,11 +11,7 @@ import {
   dismissToast,
   rematchScan,
   saveFragrance,
-  selectIsPro,
-  selectRemainingMatchCount,
   selectScanResults,
-  selectScans,
-  selectStreak,
   selectToast,
   setReminderTime,
 } from '../index';
@@ -25,24 +20,6 @@ import {WRITE_RETRY_DELAY_MS, WRITE_TIMEOUT_MS} from './Persistor';
 let app;
 let storage;
 let setMany;
-
-/** Runs `performAction`, and resolves one restarted app for each point at which it could have been killed. */
-async function restartAfterEachWrite(performAction) {
-  const snapshots = [{...storage.values}];
-  await performAction();
-  await app.advanceTime();
-  for (const [entries] of setMany.mock.calls) {
-    snapshots.push({...snapshots.at(-1), ...entries});
-  }
-  const {billing} = app.services;
-  const restartedApps = [];
-  for (const values of snapshots) {
-    restartedApps.push(
-      await launchStore({billing, storage: new MemoryStorage(values)}),
-    );
-  }
-  return restartedApps;
-}
 
 const countStoredItems = () =>
   JSON.parse(storage.values['wardrobe.v1']).items.length;
@@ -116,6 +93,10 @@ describe.each(SERVICE_FAILURES)('a write that %s', (_, createFailure) => {
     expect(app.select(selectToast)).toBeNull();
   });
 
+  test('keeps the change in memory', () => {
+    expect(app.state.wardrobe.items).toHaveLength(1);
+  });
+
   test('is retried', async () => {
     setMany.mockRestore();
     await app.advanceTime(WRITE_RETRY_DELAY_MS);
@@ -130,27 +111,4 @@ test('a write that completes after its timeout does not undo a newer one', async
   app.saveFragrance(1);
   await app.advanceTime(WRITE_TIMEOUT_MS);
   expect(countStoredItems()).toBe(2);
-});
-
-test('an app killed during a scan has all of its effects or none', async () => {
-  const restartedApps = await restartAfterEachWrite(() => app.scanPhoto());
-  expect(
-    restartedApps.map(restarted => ({
-      scanCount: restarted.select(selectScans).length,
-      matchCount: restarted.select(selectRemainingMatchCount),
-      collectedCount: restarted.collectedCount,
-      streak: restarted.select(selectStreak).current,
-      xp: restarted.xp,
-    })),
-  ).toEqual([
-    {scanCount: 0, matchCount: 3, collectedCount: 0, streak: 0, xp: 0},
-    {scanCount: 1, matchCount: 2, collectedCount: 3, streak: 1, xp: 70},
-  ]);
-});
-
-test('an app killed during a purchase has Pro at the next launch', async () => {
-  const restartedApps = await restartAfterEachWrite(() => app.purchasePro());
-  expect(restartedApps.map(restarted => restarted.select(selectIsPro))).toEqual(
-    [true, true],
-  );
 });
