@@ -1,5 +1,5 @@
 import BADGES from '../../src/data/badges.json';
-import {FRAGRANCES} from '../../src/data/catalog';
+import {FRAGRANCES, listNotes} from '../../src/data/catalog';
 import {FAMILIES, REGIONS} from '../../src/data/taxonomy';
 import {
   claimQuest,
@@ -21,13 +21,7 @@ const REACHABLE_KEY_SELECTORS = {
   viewDetail: state => getIds(selectCollectedFragrances(state)),
   shareCard: state => getIds(selectCollectedFragrances(state)),
   viewNote: state => [
-    ...new Set(
-      selectCollectedFragrances(state).flatMap(fragrance => [
-        ...fragrance.topNotes,
-        ...fragrance.heartNotes,
-        ...fragrance.baseNotes,
-      ]),
-    ),
+    ...new Set(selectCollectedFragrances(state).flatMap(listNotes)),
   ],
   viewHint: state =>
     getIds(FRAGRANCES).filter(id => !selectCollection(state)[id]),

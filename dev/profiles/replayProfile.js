@@ -1,4 +1,3 @@
-import {formatHex} from 'culori';
 import {PRODUCT_IDS} from '../../src/data/plans';
 import SCENE_LABELS from '../../src/data/sceneLabels.json';
 import {
@@ -23,7 +22,7 @@ import {
 } from '../../src/store';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {FakeClock} from '../fakes/FakeClock';
-import {createSyntheticPhoto} from '../fakes/syntheticPhotos';
+import {createSeededPhoto} from './createSeededPhoto';
 import {createSeededStorage} from './createSeededStorage';
 import {
   claimCompletedQuests,
@@ -38,27 +37,7 @@ export const PROFILE_PRESETS = {
 };
 
 const QUIZ_ANSWERS = [1, 2, 2, 1, 3, 0];
-const SESSION_TIME = '18:00';
-const STRIPE_COUNT = 5;
-const HUE_SPREAD_DEGREES = 70;
-
-/** Returns a photo of related hues. The same `seed` gives the same photo. */
-export function createSeededPhoto(seed) {
-  const getFraction = name => (hashToInteger(`${seed}:${name}`) % 1000) / 1000;
-  const baseHue = 360 * getFraction('hue');
-  const saturation = 0.9 * getFraction('saturation');
-  const baseLightness = 0.08 + 0.5 * getFraction('lightness');
-  return createSyntheticPhoto(
-    Array.from({length: STRIPE_COUNT}, (_, index) =>
-      formatHex({
-        mode: 'hsl',
-        h: baseHue + HUE_SPREAD_DEGREES * getFraction(index),
-        s: saturation,
-        l: baseLightness + 0.09 * index,
-      }),
-    ),
-  );
-}
+const OPENING_TIME = '18:00';
 
 const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve));
 
@@ -95,7 +74,7 @@ export async function replayProfile({
   const clock = new FakeClock({now, timeZone});
   const getOffset = timestamp => clock.getUtcOffsetMinutes(timestamp);
   const setDate = date =>
-    clock.setNow(getTimestampAtLocalTime(date, SESSION_TIME, getOffset));
+    clock.setNow(getTimestampAtLocalTime(date, OPENING_TIME, getOffset));
   const today = getLocalDate(clock.getNow(), getOffset(clock.getNow()));
   const installDate = addDays(today, -dayCount);
   setDate(installDate);

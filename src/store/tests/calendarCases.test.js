@@ -6,6 +6,7 @@ import {
 import {delayMethod} from '../../../dev/testing/serviceFailures';
 import {launchStore} from '../../../dev/testing/StoreDriver';
 import {createStoredQuest} from '../../../dev/testing/storeFixtures';
+import {MS_PER_MINUTE} from '../../domain/calendar';
 import {questsGenerated} from '../events';
 import {
   claimQuest,
@@ -16,10 +17,8 @@ import {
   selectToday,
 } from '../index';
 
-const ONE_MINUTE_MS = 60 * 1000;
-
 /** A free user who installed and spent the starter matches long before. */
-async function launchWithoutStarters(localTime, timeZone) {
+async function launchWithoutStarterMatches(localTime, timeZone) {
   const app = await launchStore({localTime: '2027-01-04T12:00', timeZone});
   await app.spendAllMatches();
   await app.openAt(localTime);
@@ -27,12 +26,12 @@ async function launchWithoutStarters(localTime, timeZone) {
 }
 
 async function launchWithStreakOfFour(time = '12:00', timeZone) {
-  const app = await launchWithoutStarters(`2027-06-04T${time}`, timeZone);
+  const app = await launchWithoutStarterMatches(`2027-06-04T${time}`, timeZone);
   await app.buildStreak(4);
   return app;
 }
 
-function getOffers(app) {
+function getDailyAvailability(app) {
   return {
     canReveal: !app.select(selectDailyScent).revealed,
     matchCount: app.select(selectRemainingMatchCount),
@@ -41,7 +40,7 @@ function getOffers(app) {
 
 describe('daylight saving time', () => {
   test('a 23-hour day continues the streak', async () => {
-    const app = await launchWithoutStarters(
+    const app = await launchWithoutStarterMatches(
       '2027-03-28T00:30',
       'Europe/Berlin',
     );
@@ -52,7 +51,7 @@ describe('daylight saving time', () => {
   });
 
   test('a 25-hour day keeps its quests', async () => {
-    const app = await launchWithoutStarters(
+    const app = await launchWithoutStarterMatches(
       '2027-11-07T00:10',
       'America/New_York',
     );
@@ -62,14 +61,17 @@ describe('daylight saving time', () => {
   });
 
   test('a 25-hour day gives no second reveal or match', async () => {
-    const app = await launchWithoutStarters(
+    const app = await launchWithoutStarterMatches(
       '2027-11-07T00:10',
       'America/New_York',
     );
     await app.revealScent();
     await app.scanPhoto();
     await app.openAt('2027-11-07T23:30');
-    expect(getOffers(app)).toEqual({canReveal: false, matchCount: 0});
+    expect(getDailyAvailability(app)).toEqual({
+      canReveal: false,
+      matchCount: 0,
+    });
   });
 });
 
@@ -79,21 +81,21 @@ describe('time zones', () => {
     ['2027-06-08T12:00', {canReveal: false, matchCount: 0}],
     ['2027-06-09T00:01', {canReveal: true, matchCount: 1}],
   ])(
-    'after playing 8 June in New York, Los Angeles at %s offers %j',
+    'after a reveal and a scan on 8 June in New York, Los Angeles at %s offers %j',
     async (localTime, expected) => {
-      const app = await launchWithoutStarters(
+      const app = await launchWithoutStarterMatches(
         '2027-06-08T00:30',
         'America/New_York',
       );
       await app.revealScent();
       await app.scanPhoto();
       await app.openAt(localTime, 'America/Los_Angeles');
-      expect(getOffers(app)).toEqual(expected);
+      expect(getDailyAvailability(app)).toEqual(expected);
     },
   );
 
   test('today follows a new zone on return to the foreground', async () => {
-    const app = await launchWithoutStarters(
+    const app = await launchWithoutStarterMatches(
       '2027-06-07T18:00',
       'Europe/Berlin',
     );
@@ -111,7 +113,7 @@ describe('time zones', () => {
   });
 
   test('UTC midnight gives no new match', async () => {
-    const app = await launchWithoutStarters(
+    const app = await launchWithoutStarterMatches(
       '2027-06-07T17:00',
       'America/Mexico_City',
     );
@@ -123,7 +125,7 @@ describe('time zones', () => {
 
 describe('a wrong clock', () => {
   test.each(['2028', '2025'])(
-    'opening the app in %s does not harm the streak',
+    'opening the app in %s keeps the streak',
     async year => {
       const app = await launchWithStreakOfFour();
       await app.openAt(`${year}-06-07T13:00`);
@@ -152,7 +154,7 @@ describe('a wrong clock', () => {
   });
 
   test('a recorded date at most 7 days ahead is never corrected', async () => {
-    const app = await launchWithoutStarters('2027-06-15T12:00');
+    const app = await launchWithoutStarterMatches('2027-06-15T12:00');
     await app.revealScent();
     await app.openAt('2027-06-08T12:00');
     await app.openAt('2027-06-09T12:00');
@@ -168,11 +170,11 @@ describe('a wrong clock', () => {
   });
 });
 
-describe('a clock that was corrected on 8 June 2027 after play in 2028', () => {
+describe('a clock that was corrected on 8 June 2027 after actions in 2028', () => {
   let app;
 
   beforeEach(async () => {
-    app = await launchWithoutStarters('2028-06-05T12:00');
+    app = await launchWithoutStarterMatches('2028-06-05T12:00');
     await app.buildStreak(3);
     await app.scanPhoto();
     app.saveFragrance(0);
@@ -181,13 +183,16 @@ describe('a clock that was corrected on 8 June 2027 after play in 2028', () => {
 
   test('offers nothing new on 8 June', async () => {
     await app.openAt('2027-06-08T23:00');
-    expect(getOffers(app)).toEqual({canReveal: false, matchCount: 0});
+    expect(getDailyAvailability(app)).toEqual({
+      canReveal: false,
+      matchCount: 0,
+    });
   });
 
   test('offers a reveal and a match on 9 June', async () => {
     app.setClock('2027-06-09T12:00');
     await app.restartApp();
-    expect(getOffers(app)).toEqual({canReveal: true, matchCount: 1});
+    expect(getDailyAvailability(app)).toEqual({canReveal: true, matchCount: 1});
   });
 
   test('is also corrected if the next opening is days later', async () => {
@@ -213,16 +218,16 @@ describe('midnight on Sunday with the app open', () => {
   let oldQuests;
 
   beforeEach(async () => {
-    app = await launchWithoutStarters('2027-06-13T23:59');
+    app = await launchWithoutStarterMatches('2027-06-13T23:59');
     await app.revealScent();
     await app.scanPhoto();
     performQuestActivities(app.store);
     oldQuests = listQuests(app.store);
-    await app.advanceTime(2 * ONE_MINUTE_MS);
+    await app.advanceTime(2 * MS_PER_MINUTE);
   });
 
-  test('hides the scent and gives a match', () => {
-    expect(getOffers(app)).toEqual({canReveal: true, matchCount: 1});
+  test('renews the reveal and the daily match', () => {
+    expect(getDailyAvailability(app)).toEqual({canReveal: true, matchCount: 1});
   });
 
   test('replaces the daily and weekly quests', () => {
@@ -244,7 +249,7 @@ describe('midnight on Sunday with the app open', () => {
 
 test('the day changes at the second of midnight', async () => {
   const app = await launchStore({localTime: '2027-06-07T23:59'});
-  await app.advanceTime(ONE_MINUTE_MS - 1000);
+  await app.advanceTime(MS_PER_MINUTE - 1000);
   await app.restartApp();
   await app.advanceTime(1000);
   expect(app.select(selectToday)).toBe('2027-06-08');
@@ -260,8 +265,8 @@ test('an action reads the clock without waiting for a timer', async () => {
   });
 });
 
-test('a scan that straddles midnight counts for the date of its results', async () => {
-  const app = await launchWithoutStarters('2027-06-07T23:59');
+test('a scan that spans midnight counts for the date of its results', async () => {
+  const app = await launchWithoutStarterMatches('2027-06-07T23:59');
   const quest = createStoredQuest({
     templateId: 'scanPhoto',
     periodStart: '2027-06-08',

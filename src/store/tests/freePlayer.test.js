@@ -31,19 +31,19 @@ const VOLUNTARY_SCAN_COUNT = 200;
 const isSunday = date => getPeriodEnd('weekly', date) === date;
 
 /** Resolves one `{photo, sceneLabel}` for each mood that some photo and scene give. */
-async function findMoodSubjects() {
+async function findScanInputForEachMood() {
   const {blank, corrupt, ...photos} = SYNTHETIC_PHOTOS;
   const {imageProcessor, sceneModel} = createFakeServices();
-  const subjectsByMood = {};
+  const inputsByMood = {};
   for (const photo of Object.values(photos)) {
     const image = await imageProcessor.downscalePhoto(photo);
     for (const sceneLabel of SCENE_LABELS) {
       sceneModel.sceneLabel = sceneLabel;
       const {moodAxis} = analyzePhoto(image, await sceneModel.classifyScene());
-      subjectsByMood[moodAxis] ??= {photo, sceneLabel};
+      inputsByMood[moodAxis] ??= {photo, sceneLabel};
     }
   }
-  return Object.values(subjectsByMood);
+  return Object.values(inputsByMood);
 }
 
 function saveNewFragrances(app, count) {
@@ -82,8 +82,8 @@ async function playDay(app, photo) {
   return app.state.quests.filter(quest => quest.periodEnd === today);
 }
 
-/** Fills a Wardrobe that has room and empties a full one, so that quests meet both. */
-function toggleWardrobe(app) {
+/** Alternates between a full and an empty Wardrobe, so that quests are generated for both. */
+function fillOrEmptyWardrobe(app) {
   const items = app.select(selectWardrobeItems);
   if (items.length < FREE_WARDROBE_LIMIT) {
     saveNewFragrances(app, FREE_WARDROBE_LIMIT);
@@ -97,14 +97,14 @@ describe('a free player who plays every day for 19 months', () => {
   let app;
 
   beforeAll(async () => {
-    const subjects = await findMoodSubjects();
+    const scanInputs = await findScanInputForEachMood();
     app = await launchStore({localTime: '2027-06-05T12:00'});
     for (let dayIndex = 0; dayIndex < DAY_COUNT; dayIndex++) {
-      const {photo, sceneLabel} = subjects[dayIndex % subjects.length];
+      const {photo, sceneLabel} = scanInputs[dayIndex % scanInputs.length];
       app.services.sceneModel.sceneLabel = sceneLabel;
       endedQuests.push(...(await playDay(app, photo)));
       if (isSunday(app.select(selectToday))) {
-        toggleWardrobe(app);
+        fillOrEmptyWardrobe(app);
       }
       await app.openAfterDays(1);
     }

@@ -90,6 +90,14 @@ describe('streak', () => {
     },
   );
 
+  test('the seventh day gives a notice of the earned freeze', async () => {
+    await app.buildStreak(7);
+    expect(app.select(selectStreakNotice)).toEqual({
+      spentCount: 0,
+      earnedCount: 1,
+    });
+  });
+
   test('the freeze notice can be dismissed', async () => {
     await app.buildStreak(7);
     app.dispatch(dismissStreakNotice());
@@ -171,7 +179,7 @@ describe('badges and celebrations', () => {
     expect(getBadge('level-5').earnedDate).not.toBeNull();
   });
 
-  test('celebrations come one at a time, in order', async () => {
+  test('celebrations are queued in order', async () => {
     await app.scanPhoto();
     const first = app.select(selectNextCelebration);
     app.dispatch(dismissCelebration(first.id));

@@ -4,10 +4,10 @@ import {
   performQuestActivities,
 } from '../../../dev/profiles/playerActions';
 import {launchStore} from '../../../dev/testing/StoreDriver';
+import {MS_PER_HOUR} from '../../domain/calendar';
 import {selectToday} from '../index';
 import {STORED_SLICE_NAMES, STORED_SLICES} from '../persistence/storedSlices';
 
-const MS_PER_HOUR = 60 * 60 * 1000;
 const TIME_ZONES = [
   'Pacific/Pago_Pago',
   'America/Los_Angeles',

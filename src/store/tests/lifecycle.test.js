@@ -1,14 +1,6 @@
 import {MemoryStorage} from '../../../dev/fakes/MemoryStorage';
 import {launchStore, StoreDriver} from '../../../dev/testing/StoreDriver';
-import {
-  dismissToast,
-  selectIsReady,
-  selectToast,
-  selectToday,
-  showToast,
-  startApp,
-  stopApp,
-} from '../index';
+import {selectIsReady, selectToday, startApp, stopApp} from '../index';
 
 test('the app is not ready before the stored state is read', () => {
   const app = new StoreDriver();
@@ -16,11 +8,16 @@ test('the app is not ready before the stored state is read', () => {
   expect(app.select(selectIsReady)).toBe(false);
 });
 
+test('a fresh install generates an installId', async () => {
+  const app = await launchStore({storage: new MemoryStorage()});
+  expect(app.state.profile.installId).toEqual(expect.any(String));
+});
+
 test('a fresh install keeps its installId across launches', async () => {
   const app = await launchStore({storage: new MemoryStorage()});
-  const {installId} = app.state.profile;
+  const expected = app.state.profile.installId;
   await app.restartApp();
-  expect(app.state.profile.installId).toMatch(installId);
+  expect(app.state.profile.installId).toBe(expected);
 });
 
 test('a launch deletes only the thumbnails that no scan refers to', async () => {
@@ -49,13 +46,4 @@ test('stopApp ends the foreground subscription', async () => {
   app.dispatch(stopApp());
   await app.openAfterDays(1);
   expect(app.select(selectToday)).toBe('2027-06-07');
-});
-
-test('dismissing a replaced toast keeps the new one', async () => {
-  const app = await launchStore();
-  app.dispatch(showToast('First'));
-  const {id} = app.select(selectToast);
-  app.dispatch(showToast('Second'));
-  app.dispatch(dismissToast(id));
-  expect(app.select(selectToast).message).toBe('Second');
 });

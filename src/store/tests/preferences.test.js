@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import {createSeededPhoto} from '../../../dev/profiles/replayProfile';
+import {createSeededPhoto} from '../../../dev/profiles/createSeededPhoto';
 import {launchStore} from '../../../dev/testing/StoreDriver';
-import {FRAGRANCES, getFragrance} from '../../data/catalog';
+import {FRAGRANCES, getFragrance, listNotes} from '../../data/catalog';
 import {NOTE_NAMES} from '../../data/notes';
 import {AXES, REGIONS} from '../../data/taxonomy';
 import {DEFAULT_PREFERENCES} from '../../domain/preferences';
@@ -15,12 +15,6 @@ import {
 
 const FRENCH_ONLY = {...DEFAULT_PREFERENCES, regions: ['French']};
 
-const listNotes = ({topNotes, heartNotes, baseNotes}) => [
-  ...topNotes,
-  ...heartNotes,
-  ...baseNotes,
-];
-
 const preferencesArbitrary = fc.record({
   priceTier: fc.constantFrom(null, ...PRICE_TIERS.map(tier => tier.id)),
   regions: fc.subarray(REGIONS),
@@ -31,7 +25,7 @@ const preferencesArbitrary = fc.record({
   ),
 });
 
-function isPreferenceBroken(fragrance, {priceTier, regions, avoidedNotes}) {
+function violatesPreferences(fragrance, {priceTier, regions, avoidedNotes}) {
   const ceilings = PRICE_TIERS.find(tier => tier.id === priceTier)?.ceilings;
   return (
     fragrance.priceMin > (ceilings?.[fragrance.currency] ?? Infinity) ||
@@ -57,7 +51,7 @@ test('a scan reports that preferences applied', async () => {
   expect(app.select(selectScanResults, scanId).preferencesApplied).toBe(true);
 });
 
-test('preferences that leave fewer than five fragrances are ignored', () => {
+test('preferences that leave fewer than five fragrances are refused', () => {
   app.dispatch(setPreferences({...FRENCH_ONLY, avoidedNotes: NOTE_NAMES}));
   expect(app.select(selectPreferences)).toEqual(DEFAULT_PREFERENCES);
 });
@@ -69,7 +63,7 @@ test('changing preferences does not rank an old scan again', async () => {
   expect(app.select(selectScanResults, scanId)).toEqual(expected);
 });
 
-test('no scan or rematch result breaks a preference', async () => {
+test('no scan or rematch result violates a preference', async () => {
   await app.purchasePro();
   await fc.assert(
     fc.asyncProperty(
@@ -85,7 +79,7 @@ test('no scan or rematch result breaks a preference', async () => {
         const {scan, matches} = app.select(selectScanResults, scanId);
         const allowedMatches = [...scan.matches, ...matches].filter(
           match =>
-            !isPreferenceBroken(getFragrance(match.fragranceId), preferences),
+            !violatesPreferences(getFragrance(match.fragranceId), preferences),
         );
         expect(allowedMatches).toHaveLength(10);
       },

@@ -1,6 +1,8 @@
+import {SERVICE_FAILURES} from '../../../dev/testing/serviceFailures';
 import {launchStore} from '../../../dev/testing/StoreDriver';
 import {listDates} from '../../domain/calendar';
 import {selectReminder, setReminderEnabled, setReminderTime} from '../index';
+import {SYNC_TIMEOUT_MS} from '../listeners';
 
 let app;
 let notifier;
@@ -37,7 +39,7 @@ describe('a denied permission', () => {
     });
   });
 
-  test('loses its hint once granted in the system settings', async () => {
+  test('clears its hint once granted in the system settings', async () => {
     notifier.isPermissionGranted = true;
     await app.enterForeground();
     expect(app.select(selectReminder).isPermissionDenied).toBe(false);
@@ -99,3 +101,14 @@ describe('a reminder at 20:00', () => {
     expect(app.select(selectReminder).isPermissionDenied).toBe(true);
   });
 });
+
+test.each(SERVICE_FAILURES)(
+  'a schedule call that %s is repeated on return to the foreground',
+  async (_, createFailure) => {
+    jest.spyOn(notifier, 'schedule').mockImplementationOnce(createFailure);
+    await changeReminder(setReminderEnabled(true));
+    await app.advanceTime(SYNC_TIMEOUT_MS);
+    await app.enterForeground();
+    expect(notifier.scheduledTimes).toHaveLength(30);
+  },
+);

@@ -4,6 +4,7 @@ import {launchStore} from '../../../dev/testing/StoreDriver';
 import {FRAGRANCES} from '../../data/catalog';
 import {
   claimQuest,
+  deleteScan,
   dismissCelebration,
   removeFromWardrobe,
   restorePurchases,
@@ -11,6 +12,7 @@ import {
   selectDailyQuests,
   selectNextCelebration,
   selectRemainingMatchCount,
+  selectScans,
   selectWardrobeItems,
   undoRemoval,
 } from '../index';
@@ -64,7 +66,7 @@ test('two concurrent scans of one photo consume one match', async () => {
   expect(app.select(selectRemainingMatchCount)).toBe(2);
 });
 
-test('two concurrent scans cannot share the last match', async () => {
+test('two concurrent scans cannot both consume the last match', async () => {
   await app.spendAllMatches();
   await app.openAfterDays(1);
   const results = await Promise.all([
@@ -77,12 +79,20 @@ test('two concurrent scans cannot share the last match', async () => {
   ]);
 });
 
+test('two deletions remove one scan', async () => {
+  await app.scanPhoto();
+  const {scanId} = await app.scanPhoto();
+  app.dispatch(deleteScan(scanId));
+  app.dispatch(deleteScan(scanId));
+  expect(app.select(selectScans)).toHaveLength(1);
+});
+
 test('two purchases open one payment sheet', async () => {
   await Promise.all([app.purchasePro(), app.purchasePro()]);
   expect(app.services.billing.purchaseCount).toBe(1);
 });
 
-test('two restores ask the store once', async () => {
+test('two restores query the store once', async () => {
   const restore = jest.spyOn(app.services.billing, 'restore');
   await Promise.all([
     app.dispatch(restorePurchases()),

@@ -172,7 +172,7 @@ test.each([
   expect(app.services.photoPicker.cleanupCount).toBe(1);
 });
 
-test('a slow model does not cost a slow scan its thumbnail', async () => {
+test('the thumbnail is stored although the decoder and the model are slow', async () => {
   delayMethod(app.services.imageProcessor, 'downscalePhoto', 3000);
   delayMethod(app.services.sceneModel, 'classifyScene', 3000);
   delayMethod(app.services.thumbnailStore, 'saveThumbnail', 100);
@@ -183,7 +183,7 @@ test('a slow model does not cost a slow scan its thumbnail', async () => {
 });
 
 test('a blank photo leaves no thumbnail', async () => {
-  await app.scanPhoto(SYNTHETIC_PHOTOS.blank);
+  await app.scanPhoto(blank);
   await app.advanceTime();
   expect(app.services.thumbnailStore.files).toEqual({});
 });

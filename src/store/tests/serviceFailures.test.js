@@ -1,4 +1,7 @@
-import {SERVICE_FAILURES} from '../../../dev/testing/serviceFailures';
+import {
+  createRejectedPromise,
+  SERVICE_FAILURES,
+} from '../../../dev/testing/serviceFailures';
 import {launchStore} from '../../../dev/testing/StoreDriver';
 import {PRODUCT_IDS} from '../../data/plans';
 import {
@@ -9,6 +12,7 @@ import {
   selectIsReady,
   selectReminder,
   selectScans,
+  selectToast,
   setReminderEnabled,
 } from '../index';
 import {READ_TIMEOUT_MS} from '../persistence/Persistor';
@@ -108,4 +112,11 @@ describe.each(SERVICE_FAILURES)('a service that %s', (_, createFailure) => {
     await app.advanceTime();
     expect(app.select(selectReminder).isEnabled).toBe(false);
   });
+});
+
+test('a rejected permission request shows a toast', async () => {
+  const app = await launchStore();
+  app.services.notifier.requestPermission = createRejectedPromise;
+  await app.dispatch(setReminderEnabled(true));
+  expect(app.select(selectToast).message).toMatch(/Couldn't turn on/);
 });

@@ -64,7 +64,7 @@ describe('resetProgress', () => {
     expect(app.services.thumbnailStore.files).toEqual({});
   });
 
-  test('leads to the quiz', () => {
+  test('clears the archetype', () => {
     app.dispatch(resetProgress());
     expect(app.select(selectArchetype)).toBeNull();
   });
