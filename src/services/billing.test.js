@@ -82,7 +82,7 @@ describe('getProducts', () => {
     ]);
   });
 
-  test('rejects when the store knows none of the products', async () => {
+  test('rejects when the store returns no offers', async () => {
     nativeModule.getOffers.mockResolvedValue([]);
 
     await expect(billing.getProducts()).rejects.toThrow('no offer');

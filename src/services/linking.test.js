@@ -6,7 +6,7 @@ const SHOP_URL = 'https://example.com/search?q=vetiver';
 
 beforeEach(() => jest.clearAllMocks());
 
-test('openUrl hands the url to the system', async () => {
+test('openUrl passes the url to Linking', async () => {
   await createLinking().openUrl(SHOP_URL);
   expect(Linking.openURL).toHaveBeenCalledWith(SHOP_URL);
 });

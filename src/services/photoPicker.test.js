@@ -41,7 +41,7 @@ describe.each([
     expect(await createPhotoPicker()[methodName]()).toEqual(PICKED_RESULT);
   });
 
-  test('asks for an unconverted photo in a full-screen picker', async () => {
+  test('requests an unconverted photo in a full-screen picker', async () => {
     await createPhotoPicker()[methodName]();
     expect(launch).toHaveBeenCalledWith({
       mediaType: 'photo',

@@ -5,7 +5,7 @@ jest.mock('@bam.tech/react-native-image-resizer', () => ({
   createResizedImage: jest.fn(),
 }));
 
-test('resizeImage asks for a cached copy within maxSide, with no metadata', async () => {
+test('resizeImage requests a cached copy within maxSide, with no metadata', async () => {
   const outputPath = undefined;
   const keepMeta = false;
   await resizeImage('file:///photo.heic', {maxSide: 512, format: 'PNG'});

@@ -35,13 +35,18 @@ test('createSceneModel does not load the model', () => {
   expect(loadTensorflowModel).not.toHaveBeenCalled();
 });
 
-test('the bundled model loads once, on the CPU', async () => {
-  const {loadModel, classifyScene} = createSceneModel();
-  await Promise.all([loadModel(), loadModel(), classifyScene(SCENE_INPUT)]);
-  expect(loadTensorflowModel.mock.calls).toEqual([[modelAsset, []]]);
+test('loadModel loads the bundled model with no delegate', async () => {
+  await createSceneModel().loadModel();
+  expect(loadTensorflowModel).toHaveBeenCalledWith(modelAsset, []);
 });
 
-test('loadModel tries again after a failed load', async () => {
+test('concurrent calls load the model once', async () => {
+  const {loadModel, classifyScene} = createSceneModel();
+  await Promise.all([loadModel(), loadModel(), classifyScene(SCENE_INPUT)]);
+  expect(loadTensorflowModel).toHaveBeenCalledTimes(1);
+});
+
+test('loadModel retries after a failed load', async () => {
   const {loadModel} = createSceneModel();
   loadTensorflowModel.mockRejectedValueOnce(new Error('Out of memory'));
   await expect(loadModel()).rejects.toThrow('Out of memory');

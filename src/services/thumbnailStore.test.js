@@ -52,9 +52,13 @@ describe.each([
     expect(await store.saveThumbnail('scan-1', SOURCE_URI)).toBe('scan-1.jpg');
   });
 
-  test('saveThumbnail moves a JPEG copy out of the cache', async () => {
+  test('saveThumbnail encodes a JPEG', async () => {
     await store.saveThumbnail('scan-1', SOURCE_URI);
     expect(ImageResizer.createResizedImage.mock.lastCall).toContain('JPEG');
+  });
+
+  test('saveThumbnail moves the file out of the cache', async () => {
+    await store.saveThumbnail('scan-1', SOURCE_URI);
     expect(moveFile).toHaveBeenCalledWith(JPEG_PATH, path);
   });
 
