@@ -4,9 +4,10 @@ import {analyzePhoto} from '../src/domain/analysis/analyzePhoto';
 import {createSceneInput} from '../src/domain/analysis/sceneInput';
 import {getScenePredictions} from '../src/domain/analysis/scenes';
 import {rankForArchetypes} from './evaluation/archetypeMatches';
+import {formatJsonReport} from './evaluation/jsonReport';
 import {readLabels} from './evaluation/labels';
 import {comparePaletteErrors} from './evaluation/paletteError';
-import {formatJsonReport, formatTextReport} from './evaluation/report';
+import {formatTextReport} from './evaluation/textReport';
 import {decodeImage, listImageFiles} from './lib/decodeImage';
 import {createNodeSceneModel} from './lib/nodeSceneModel';
 
@@ -39,7 +40,7 @@ async function runEvaluation() {
   const [directory] = positionals;
   const files = listImageFiles(directory);
   const labelsByFile = readLabels(directory);
-  const sceneModel = await createNodeSceneModel();
+  const sceneModel = createNodeSceneModel();
   await sceneModel.loadModel();
 
   const scans = [];

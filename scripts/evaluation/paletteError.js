@@ -15,7 +15,7 @@ const PIXEL_STRIDE = 37;
 const computeDifference = differenceCiede2000();
 
 /** Returns the mean CIEDE2000 difference between an opaque pixel and its nearest palette color. */
-export function computePaletteError({pixels}, paletteHex) {
+function computePaletteError({pixels}, paletteHex) {
   const palette = paletteHex.map(convertHexToLab);
   const errors = [];
   for (let offset = 0; offset < pixels.length; offset += PIXEL_STRIDE * 4) {

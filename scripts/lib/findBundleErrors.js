@@ -2,7 +2,7 @@ import path from 'node:path';
 
 export const MAX_BYTECODE_BYTES = 4_000_000;
 
-/** Returns one message per broken release rule. `sourcePaths` are relative to the project root. */
+/** Returns one message per violated release rule. `sourcePaths` are relative to the project root. */
 export function findBundleErrors({sourcePaths, bytecodeBytes}) {
   const errors = sourcePaths
     .filter(sourcePath => sourcePath.startsWith(`dev${path.sep}`))
