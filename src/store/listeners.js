@@ -67,8 +67,16 @@ function createReminderListener({clock, notifier}) {
       now: clock.getNow(),
       getUtcOffsetMinutes: timestamp => clock.getUtcOffsetMinutes(timestamp),
     });
+  const hasPlanChanged = createChangePredicate(selectReminderPlan, [
+    'settings',
+  ]);
+
   return {
-    predicate: createChangePredicate(selectReminderPlan, ['settings']),
+    // Without the streak, today may already count, so only a new setting replaces the schedule.
+    predicate: (action, state, previousState) =>
+      hasPlanChanged(action, state, previousState) &&
+      (selectAreSlicesRead(state, ['streak']) ||
+        state.settings.reminder !== previousState.settings.reminder),
     effect: (_, {getState}) => {
       const plan = selectReminderPlan(getState());
       writeTimes(plan ? getTimes(plan) : []);

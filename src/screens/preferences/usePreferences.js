@@ -15,8 +15,8 @@ export function usePreferences() {
   );
 
   function changePreferences(change) {
-    const isAccepted = dispatch(setPreferences({...preferences, ...change}));
-    setIsChangeRejected(!isAccepted);
+    const status = dispatch(setPreferences({...preferences, ...change}));
+    setIsChangeRejected(status === 'tooFewCandidates');
   }
 
   function toggleListValue(listName, value) {

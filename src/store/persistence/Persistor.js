@@ -93,9 +93,10 @@ export class Persistor {
 
   async writeSlices(names) {
     const state = this.store.getState();
+    const backups = {...this.pendingBackups};
     const entries = {};
     for (const name of names) {
-      Object.assign(entries, this.pendingBackups[name]);
+      Object.assign(entries, backups[name]);
       entries[getStorageKey(name)] = JSON.stringify(state[name]);
     }
 
@@ -109,8 +110,11 @@ export class Persistor {
     }
 
     for (const name of names) {
-      this.storedValues[name] = state[name];
-      delete this.pendingBackups[name];
+      // After a clearBackups call during the write, the slice needs another write.
+      if (this.pendingBackups[name] === backups[name]) {
+        this.storedValues[name] = state[name];
+        delete this.pendingBackups[name];
+      }
     }
   }
 

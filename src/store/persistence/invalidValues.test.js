@@ -1,3 +1,4 @@
+import {delayMethod} from '../../../dev/testing/serviceFailures';
 import {
   createVersion1Driver,
   getSliceName,
@@ -48,4 +49,15 @@ test('a reset empties the backup of a corrupt key', async () => {
   app.dispatch(resetProgress());
   await app.advanceTime();
   expect(app.services.storage.values['scans.v1.backup']).toBe('');
+});
+
+test('a reset during the write of a backup empties it', async () => {
+  const app = createVersion1Driver();
+  const {storage} = app.services;
+  storage.values['scans.v1'] = '[{"truncated"';
+  delayMethod(storage, 'setMany', 100);
+  await app.restartApp();
+  app.dispatch(resetProgress());
+  await app.advanceTime(1000);
+  expect(storage.values['scans.v1.backup']).toBe('');
 });

@@ -11,6 +11,7 @@ import {
 } from '../../../dev/testing/storeFixtures';
 import {FRAGRANCES} from '../../data/catalog';
 import {MS_PER_DAY} from '../../domain/calendar';
+import {DEFAULT_PREFERENCES} from '../../domain/preferences';
 import {
   completeQuiz,
   resetProgress,
@@ -18,6 +19,7 @@ import {
   selectHasReadFailure,
   selectIsSaved,
   selectStreak,
+  setPreferences,
   setReminderTime,
 } from '../index';
 import {READ_TIMEOUT_MS} from './Persistor';
@@ -114,6 +116,25 @@ describe('while a key is unreadable', () => {
     const app = await launchWithUnreadableKey('dailyScents.v1');
     await app.revealScent();
     expect(app.xp).toBe(VERSION_1_DATA['progress.v1'].xp);
+  });
+
+  test('a change of preferences does not replace the stored ones', async () => {
+    const app = await launchWithUnreadableKey('settings.v1');
+    app.dispatch(setPreferences({...DEFAULT_PREFERENCES, regions: ['French']}));
+    await retryAndRestart(app);
+    expect(app.state.settings).toEqual(VERSION_1_DATA['settings.v1']);
+  });
+
+  test('the reminders are not scheduled from a default streak', async () => {
+    const app = await launchWithUnreadableKey('streak.v1');
+    expect(app.services.notifier.scheduledTimes).toEqual([]);
+  });
+
+  test('a new reminder time is still scheduled', async () => {
+    const app = await launchWithUnreadableKey('streak.v1');
+    app.dispatch(setReminderTime('23:55'));
+    await app.advanceTime();
+    expect(app.services.notifier.scheduledTimes).not.toEqual([]);
   });
 
   test('a reset is refused', async () => {

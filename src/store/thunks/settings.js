@@ -11,7 +11,7 @@ import {
   reminderChanged,
 } from '../events';
 import {ignoreError} from '../promises';
-import {selectHasReadFailure} from '../selectors/session';
+import {selectAreSlicesRead, selectHasReadFailure} from '../selectors/session';
 import {selectReminder} from '../selectors/user';
 import {notificationPermissionChecked} from '../slices/session';
 import {showToast} from '../slices/toast';
@@ -21,6 +21,8 @@ import {deleteOrphanedThumbnails, deleteTemporaryFiles} from './files';
 const REMINDER_FAILURE_MESSAGE =
   "Couldn't turn on the reminder. Please try again.";
 
+const PREFERENCES_FAILURE_MESSAGE =
+  "Can't change preferences until they have loaded. Tap Retry first.";
 const RESET_FAILURE_MESSAGE =
   "Can't reset until all your data has loaded. Tap Retry first.";
 
@@ -59,14 +61,19 @@ export function checkNotificationPermission() {
   };
 }
 
-/** Returns false and has no effect if `preferences` leave fewer than MIN_CANDIDATE_COUNT fragrances. */
-export const setPreferences = preferences => dispatch => {
-  const candidates = filterByPreferences(FRAGRANCES, preferences);
-  const isAccepted = candidates.length >= MIN_CANDIDATE_COUNT;
-  if (isAccepted) {
-    dispatch(preferencesChanged(preferences));
+/** Returns 'applied', or has no effect and returns 'tooFewCandidates' or 'unread'. */
+export const setPreferences = preferences => (dispatch, getState) => {
+  // A choice made on the defaults would replace the stored preferences at Retry.
+  if (!selectAreSlicesRead(getState(), ['settings'])) {
+    dispatch(showToast(PREFERENCES_FAILURE_MESSAGE));
+    return 'unread';
   }
-  return isAccepted;
+  const candidates = filterByPreferences(FRAGRANCES, preferences);
+  if (candidates.length < MIN_CANDIDATE_COUNT) {
+    return 'tooFewCandidates';
+  }
+  dispatch(preferencesChanged(preferences));
+  return 'applied';
 };
 
 /** Keeps Pro, the spent matches and the settings. */
