@@ -1,7 +1,7 @@
 import {ignoreError} from '../promises';
 import {selectHasReadFailure} from '../selectors/session';
 
-// Both deletions run again at every launch, so a failure needs no handling.
+// The deletions run again at every launch, so a failure needs no handling.
 
 export function deleteTemporaryFiles() {
   return (dispatch, getState, {services: {photoPicker}}) => {
@@ -9,19 +9,25 @@ export function deleteTemporaryFiles() {
   };
 }
 
-/** Deletes the thumbnails that no scan refers to, unless an unread or running scan might. */
-export function deleteOrphanedThumbnails() {
-  return async (dispatch, getState, {services: {thumbnailStore}, runtime}) => {
-    const fileNames = await thumbnailStore.listThumbnails().catch(() => []);
-    const state = getState();
-    if (selectHasReadFailure(state) || runtime.pendingScan) {
-      return;
-    }
-    const usedFileNames = new Set(state.scans.map(scan => scan.thumbnailPath));
+/** Deletes each thumbnail of `fileNames` that no scan refers to. */
+export function deleteUnusedThumbnails(fileNames) {
+  return (dispatch, getState, {services: {thumbnailStore}}) => {
+    const {scans} = getState();
+    const usedFileNames = new Set(scans.map(scan => scan.thumbnailPath));
     for (const fileName of fileNames) {
       if (!usedFileNames.has(fileName)) {
         thumbnailStore.deleteThumbnail(fileName).catch(ignoreError);
       }
+    }
+  };
+}
+
+/** Deletes every unused thumbnail, unless an unread or running scan might refer to it. */
+export function deleteOrphanedThumbnails() {
+  return async (dispatch, getState, {services: {thumbnailStore}, runtime}) => {
+    const fileNames = await thumbnailStore.listThumbnails().catch(() => []);
+    if (!selectHasReadFailure(getState()) && !runtime.pendingScan) {
+      dispatch(deleteUnusedThumbnails(fileNames));
     }
   };
 }

@@ -4,7 +4,7 @@ import {
   MIN_PHOTO_SIDE,
 } from '../../domain/analysis/analyzePhoto';
 import {createSceneInput} from '../../domain/analysis/sceneInput';
-import {ignoreError, withTimeout} from '../promises';
+import {withTimeout} from '../promises';
 
 export const SCAN_TIMEOUT_MS = 5000;
 // A scan can do without the scene model and the thumbnail. Each gets its own
@@ -24,8 +24,13 @@ function assertPhotoSize({width, height}) {
  * Resolves `{analysis, thumbnailPath}` within SCAN_TIMEOUT_MS. Rejects if the
  * photo is unreadable or too slow to decode, or if `abortSignal` fires first.
  */
-export async function processPhoto({photo, scanId, abortSignal, services}) {
-  const {clock, imageProcessor, sceneModel, thumbnailStore} = services;
+export async function processPhoto({
+  photo,
+  saveThumbnail,
+  abortSignal,
+  services,
+}) {
+  const {clock, imageProcessor, sceneModel} = services;
   const deadline = clock.getNow() + OPTIONAL_STEP_DEADLINE_MS;
   const awaitOptionalStep = step =>
     withTimeout(
@@ -45,26 +50,15 @@ export async function processPhoto({photo, scanId, abortSignal, services}) {
   );
 
   // Runs beside the model, so that a slow model leaves it its time.
-  const thumbnailWrite = thumbnailStore
-    .saveThumbnail(scanId, image.uri)
-    .catch(() => null);
-  let thumbnailPath = null;
-  try {
-    const sceneProbabilities = await awaitOptionalStep(
-      sceneModel.classifyScene(createSceneInput(image)),
-    );
-    if (abortSignal?.aborted) {
-      throw new Error('abortSignal was aborted');
-    }
-    const analysis = analyzePhoto(image, sceneProbabilities);
-    thumbnailPath = await awaitOptionalStep(thumbnailWrite);
-    return {analysis, thumbnailPath};
-  } finally {
-    if (thumbnailPath === null) {
-      // No scan refers to a file that is written late, or for a failed scan.
-      thumbnailWrite
-        .then(fileName => fileName && thumbnailStore.deleteThumbnail(fileName))
-        .catch(ignoreError);
-    }
+  const thumbnailWrite = saveThumbnail(image.uri);
+  const sceneProbabilities = await awaitOptionalStep(
+    sceneModel.classifyScene(createSceneInput(image)),
+  );
+  if (abortSignal?.aborted) {
+    throw new Error('abortSignal was aborted');
   }
+  return {
+    analysis: analyzePhoto(image, sceneProbabilities),
+    thumbnailPath: await awaitOptionalStep(thumbnailWrite),
+  };
 }

@@ -1,11 +1,10 @@
 import {v4 as createUuid} from 'uuid';
 import {isMatchUnlocked} from '../../domain/quota';
 import {scanCompleted} from '../events';
-import {ignoreError} from '../promises';
 import {selectUncollectedIds} from '../selectors/collection';
 import {selectCanScan, selectIsPro} from '../selectors/user';
 import {syncClock} from './clock';
-import {deleteTemporaryFiles} from './files';
+import {deleteTemporaryFiles, deleteUnusedThumbnails} from './files';
 import {awardBadges} from './game';
 import {processPhoto} from './processPhoto';
 import {createRanking} from './results';
@@ -41,10 +40,23 @@ function completeScan({scanId, analysis, thumbnailPath}) {
 function runScan(photo, abortSignal) {
   return async (dispatch, getState, {services}) => {
     const scanId = createUuid();
-    let processed;
+    let thumbnailWrite = null;
     let result;
+
+    function saveThumbnail(imageUri) {
+      thumbnailWrite = services.thumbnailStore
+        .saveThumbnail(scanId, imageUri)
+        .catch(() => null);
+      return thumbnailWrite;
+    }
+
     try {
-      processed = await processPhoto({photo, scanId, abortSignal, services});
+      const processed = await processPhoto({
+        photo,
+        saveThumbnail,
+        abortSignal,
+        services,
+      });
       result = abortSignal?.aborted
         ? {status: 'cancelled'}
         : dispatch(completeScan({scanId, ...processed}));
@@ -52,11 +64,10 @@ function runScan(photo, abortSignal) {
       result = {status: abortSignal?.aborted ? 'cancelled' : 'failed'};
     }
 
-    if (result.status !== 'completed' && processed?.thumbnailPath) {
-      services.thumbnailStore
-        .deleteThumbnail(processed.thumbnailPath)
-        .catch(ignoreError);
-    }
+    // No scan refers to a thumbnail that is written late, or for a scan that did not complete.
+    thumbnailWrite?.then(
+      fileName => fileName && dispatch(deleteUnusedThumbnails([fileName])),
+    );
     // After the other results, Capture still shows the picked photo.
     if (result.status === 'completed' || result.status === 'failed') {
       dispatch(deleteTemporaryFiles());
