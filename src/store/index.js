@@ -8,7 +8,7 @@ export {
   streakNoticeDismissed as dismissStreakNotice,
 } from './events';
 export {dismissToast, showToast} from './slices/toast';
-export {purchasePro, restorePurchases} from './thunks/billing';
+export {abandonPurchase, purchasePro, restorePurchases} from './thunks/billing';
 export {deleteTemporaryFiles} from './thunks/files';
 export {claimQuest, recordActivity, revealDailyScent} from './thunks/game';
 export {retryStorageRead, startApp, stopApp} from './thunks/lifecycle';

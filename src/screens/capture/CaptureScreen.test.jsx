@@ -7,6 +7,11 @@ import {
   renderHome,
   scanPickedPhoto,
 } from '../../../dev/testing/renderApp';
+import {
+  createPendingPromise,
+  createRejectedPromise,
+  SERVICE_FAILURES,
+} from '../../../dev/testing/serviceFailures';
 
 async function renderCapture() {
   const services = await renderHome();
@@ -23,6 +28,41 @@ test('a denied camera offers the system settings', async () => {
 
   expect(linking.settingsOpenCount).toBe(1);
 });
+
+test('system settings that fail to open show a toast', async () => {
+  const {linking, photoPicker} = await renderCapture();
+  photoPicker.isCameraDenied = true;
+  linking.openSettings = createRejectedPromise;
+
+  await pressButton('Take a photo');
+  await pressButton('Open Settings');
+
+  expect(screen.getByText("Couldn't open Settings")).toBeOnTheScreen();
+});
+
+test('Open Settings stays enabled while the system settings hang', async () => {
+  const {linking, photoPicker} = await renderCapture();
+  photoPicker.isCameraDenied = true;
+  linking.openSettings = createPendingPromise;
+
+  await pressButton('Take a photo');
+  await pressButton('Open Settings');
+
+  expect(screen.getByRole('button', {name: 'Open Settings'})).toBeEnabled();
+});
+
+test.each(SERVICE_FAILURES)(
+  'a scan completes when the early load of the scene model %s',
+  async (_, createFailure) => {
+    const {sceneModel} = await renderHome();
+    sceneModel.loadModel = createFailure;
+
+    await scanPickedPhoto();
+    await advanceTime(2500);
+
+    expect(screen.getByText('Your matches')).toBeOnTheScreen();
+  },
+);
 
 test('the library works after the camera was denied', async () => {
   const {photoPicker} = await renderCapture();

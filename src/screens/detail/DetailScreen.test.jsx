@@ -4,6 +4,10 @@ import {
   pressControl,
   renderHome,
 } from '../../../dev/testing/renderApp';
+import {
+  createPendingPromise,
+  SERVICE_FAILURES,
+} from '../../../dev/testing/serviceFailures';
 import {FRAGRANCES} from '../../data/catalog';
 import {getNote} from '../../data/notes';
 import {findSimilarFragrances} from '../../domain/matching/similarFragrances';
@@ -70,6 +74,28 @@ test('a shop link that fails to open shows a toast', async () => {
   await pressControl('link', /^Search /);
 
   expect(screen.getByText("Couldn't open the shop")).toBeOnTheScreen();
+});
+
+test.each(SERVICE_FAILURES)(
+  'a shop link opens when the network check %s',
+  async (_, createFailure) => {
+    const {linking, network} = await renderDetail();
+    network.isOffline = createFailure;
+
+    await pressControl('link', /^Search /);
+
+    expect(linking.openedUrls).toHaveLength(1);
+  },
+);
+
+test('a shop link works again after one that hangs', async () => {
+  const {linking} = await renderDetail();
+  jest.spyOn(linking, 'openUrl').mockImplementationOnce(createPendingPromise);
+  await pressControl('link', /^Search /);
+
+  await pressControl('link', /^Search /);
+
+  expect(linking.openedUrls).toHaveLength(1);
 });
 
 test('a note opens a sheet with its description', async () => {

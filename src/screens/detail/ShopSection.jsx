@@ -5,20 +5,26 @@ import {Section} from '../../components/Section';
 import {getShopLinks} from '../../domain/shopLinks';
 import {useServices} from '../../hooks/useServices';
 import {showToast} from '../../store';
+import {withTimeout} from '../../store/promises';
+
+const NETWORK_CHECK_TIMEOUT_MS = 1000;
 
 export function ShopSection({fragrance}) {
   const dispatch = useDispatch();
   const {linking, locale, network} = useServices();
 
   async function openShop(url) {
-    try {
-      if (await network.isOffline()) {
-        dispatch(showToast('No connection'));
-      } else {
-        await linking.openUrl(url);
-      }
-    } catch {
-      dispatch(showToast("Couldn't open the shop"));
+    // When the check fails, the browser reports a missing connection itself.
+    const isOffline = await withTimeout(
+      network.isOffline(),
+      NETWORK_CHECK_TIMEOUT_MS,
+    ).catch(() => false);
+    if (isOffline) {
+      dispatch(showToast('No connection'));
+    } else {
+      linking
+        .openUrl(url)
+        .catch(() => dispatch(showToast("Couldn't open the shop")));
     }
   }
 

@@ -6,6 +6,7 @@ import {
   renderApp,
   renderHome,
 } from '../../../dev/testing/renderApp';
+import {SERVICE_FAILURES} from '../../../dev/testing/serviceFailures';
 
 test('History lists every scan and states its limit', async () => {
   await renderHome({photoNames: ['beach', 'forest']});
@@ -46,3 +47,15 @@ test('a missing thumbnail shows the palette', async () => {
 
   expect(screen.getByLabelText('The colors of your photo')).toBeOnTheScreen();
 });
+
+test.each(SERVICE_FAILURES)(
+  'a scan shows its palette when the thumbnail look-up %s',
+  async (_, createFailure) => {
+    const services = await createUserServices({photoNames: ['beach']});
+    services.thumbnailStore.getThumbnailUri = createFailure;
+
+    await renderApp(services);
+
+    expect(screen.getByLabelText('The colors of your photo')).toBeOnTheScreen();
+  },
+);

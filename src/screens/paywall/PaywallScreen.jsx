@@ -13,7 +13,13 @@ import {describePlan} from '../../domain/planText';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useRestorePurchases} from '../../hooks/useRestorePurchases';
-import {purchasePro, saveFragrance, selectIsPro, showToast} from '../../store';
+import {
+  abandonPurchase,
+  purchasePro,
+  saveFragrance,
+  selectIsPro,
+  showToast,
+} from '../../store';
 import {HERO_GRADIENT} from '../../theme';
 import {PaywallHero} from './PaywallHero';
 import {PlanList, PlanListPlaceholder} from './PlanList';
@@ -55,6 +61,8 @@ export function PaywallScreen({navigation, route}) {
   const isPurchasing = purchaseStatus === 'purchasing';
   useBlockedAction(navigation, route.params);
   useAnnouncement(purchaseStatus === 'pending' && PENDING_TITLE);
+
+  useEffect(() => () => dispatch(abandonPurchase()), [dispatch]);
 
   async function purchaseProduct() {
     setPurchaseStatus('purchasing');

@@ -6,6 +6,7 @@ import {
   pressControl,
   renderHome,
 } from '../../../dev/testing/renderApp';
+import {createPendingPromise} from '../../../dev/testing/serviceFailures';
 import {FRAGRANCES} from '../../data/catalog';
 import {PRODUCT_IDS} from '../../data/plans';
 
@@ -115,6 +116,18 @@ test('a cancelled purchase returns to the previous screen', async () => {
   await pressButton(TRIAL_LABEL);
 
   expect(screen.getByText('Free plan')).toBeOnTheScreen();
+});
+
+test('a reopened Paywall can purchase after a purchase that hangs', async () => {
+  const {billing} = await renderPaywall();
+  jest.spyOn(billing, 'purchase').mockImplementationOnce(createPendingPromise);
+  await pressButton(TRIAL_LABEL);
+  await pressButton('Close');
+
+  await pressButton(/^Free plan/);
+  await pressButton(TRIAL_LABEL);
+
+  expect(screen.getByText('Yearly plan')).toBeOnTheScreen();
 });
 
 test('a failed purchase shows a toast', async () => {

@@ -4,6 +4,10 @@ import {
   pressControl,
   renderHome,
 } from '../../../dev/testing/renderApp';
+import {
+  createPendingPromise,
+  createRejectedPromise,
+} from '../../../dev/testing/serviceFailures';
 
 async function renderSettings(options) {
   const services = await renderHome(options);
@@ -52,6 +56,28 @@ test("Manage subscription opens the store's page", async () => {
   await pressButton('Manage subscription');
 
   expect(billing.managementOpenCount).toBe(1);
+});
+
+test('a subscription page that fails to open shows a toast', async () => {
+  const {billing} = await renderSettings();
+  billing.openSubscriptionManagement = createRejectedPromise;
+
+  await pressButton('Manage subscription');
+
+  expect(
+    screen.getByText("Couldn't open your subscriptions"),
+  ).toBeOnTheScreen();
+});
+
+test('Manage subscription stays enabled while its page hangs', async () => {
+  const {billing} = await renderSettings();
+  billing.openSubscriptionManagement = createPendingPromise;
+
+  await pressButton('Manage subscription');
+
+  expect(
+    screen.getByRole('button', {name: 'Manage subscription'}),
+  ).toBeEnabled();
 });
 
 test('a cancelled reset keeps the scans', async () => {

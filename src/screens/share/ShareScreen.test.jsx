@@ -1,9 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {
+  advanceTime,
   pressButton,
   pressControl,
   renderHome,
 } from '../../../dev/testing/renderApp';
+import {createPendingPromise} from '../../../dev/testing/serviceFailures';
 
 const PHOTO_LABEL = 'Your photo on the card';
 
@@ -66,4 +68,14 @@ test('a failed share shows a toast', async () => {
   await pressButton('Share card');
 
   expect(screen.getByText(/^Couldn't share the card/)).toBeOnTheScreen();
+});
+
+test('Share card is enabled again after a share that hangs', async () => {
+  const {sharing} = await renderShare();
+  sharing.shareView = createPendingPromise;
+
+  await pressButton('Share card');
+  await advanceTime(5000);
+
+  expect(screen.getByRole('button', {name: 'Share card'})).toBeEnabled();
 });

@@ -62,6 +62,13 @@ export function purchasePro(productId) {
     );
 }
 
+/** Lets a new purchase start although the app store has not answered the last one. */
+export function abandonPurchase() {
+  return (dispatch, getState, {runtime}) => {
+    runtime.pendingTasks.delete('purchase');
+  };
+}
+
 async function runRestore(dispatch, billing) {
   try {
     const entitlement = await withTimeout(
