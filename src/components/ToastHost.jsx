@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useKeyboardHeight} from '../hooks/useKeyboardHeight';
 import {dismissToast, selectToast, undoRemoval} from '../store';
 import {GUTTER, RADIUS, RAISED_SHADOW, useTheme} from '../theme';
 import {AppText} from './AppText';
@@ -19,6 +20,7 @@ export function Toast() {
   const dispatch = useDispatch();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const toast = useSelector(selectToast);
   if (!toast) {
     return null;
@@ -28,10 +30,14 @@ export function Toast() {
   return (
     <FadeIn
       key={id}
+      testID="toast"
       style={[
         styles.position,
         !canUndo && styles.passThrough,
-        {bottom: insets.bottom + BOTTOM_OFFSET},
+        {
+          bottom:
+            insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + GUTTER),
+        },
       ]}>
       <View
         role="alert"

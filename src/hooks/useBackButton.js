@@ -2,10 +2,17 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useServices} from './useServices';
 
-/** While `isEnabled` and the screen has focus, Android's back button calls `onPress` in place of leaving. */
+/**
+ * While `isEnabled` and the screen has focus, Android's back button calls `onPress` in place
+ * of leaving. The edge swipe of iOS can only leave, so it is off meanwhile.
+ */
 export function useBackButton(isEnabled, onPress) {
   const navigation = useNavigation();
   const {backButton} = useServices();
+
+  useEffect(() => {
+    navigation.setOptions({gestureEnabled: !isEnabled});
+  }, [isEnabled, navigation]);
 
   useEffect(() => {
     if (!isEnabled) {

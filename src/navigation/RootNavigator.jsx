@@ -87,11 +87,7 @@ export function RootNavigator() {
               <Stack.Screen name="Share" component={ShareScreen} />
             </Stack.Group>
             <Stack.Group screenOptions={fadeOptions}>
-              <Stack.Screen
-                name="Analyzing"
-                component={AnalyzingScreen}
-                options={{gestureEnabled: false}}
-              />
+              <Stack.Screen name="Analyzing" component={AnalyzingScreen} />
               <Stack.Screen name="Reveal" component={RevealScreen} />
             </Stack.Group>
           </>

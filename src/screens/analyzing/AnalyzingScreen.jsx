@@ -45,7 +45,7 @@ export function AnalyzingScreen({navigation, route}) {
     navigation.popTo('Capture', {photo: hasFailed ? undefined : photo});
   }
 
-  useBackButton(hasFailed, returnToCapture);
+  useBackButton(true, returnToCapture);
 
   return (
     <Screen>

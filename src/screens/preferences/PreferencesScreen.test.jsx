@@ -117,3 +117,12 @@ test('new preferences do not apply to an earlier scan', async () => {
 
   expect(screen.queryByText(RESULTS_NOTICE)).toBeNull();
 });
+
+test('the edge swipe of iOS is off during the note search', async () => {
+  await renderPreferences();
+
+  await pressButton('Add a note');
+
+  const stackScreens = screen.UNSAFE_getAllByType('RNSScreen');
+  expect(stackScreens.at(-1).props.gestureEnabled).toBe(false);
+});
