@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, DeviceEventEmitter} from 'react-native';
 import {createFakeServices} from '../dev/fakes/createFakeServices';
 import {
   createUserServices,
@@ -44,15 +44,33 @@ test('Retry on the storage banner restores the stored data', async () => {
 test('a render error shows a screen that leads back to Home', async () => {
   const {locale} = await renderHome();
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  locale.uses24HourClock = () => {
-    throw new Error('Render failed');
-  };
+  locale.isFailing = true;
   await pressButton('Settings');
   consoleError.mockRestore();
 
   await pressButton('Back to Home');
 
   expect(screen.getByText('3 matches left')).toBeOnTheScreen();
+});
+
+test('the other tabs are mounted before their first visit', async () => {
+  await renderHome();
+
+  expect(
+    screen.getByText('Scent Passport', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
+});
+
+test('a toast stands above the keyboard', async () => {
+  await renderHome();
+  await pressButton('Settings');
+  await pressButton('Restore purchases');
+
+  await emitEvent(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 300}}),
+  );
+
+  expect(screen.getByTestId('toast').props.style.bottom).toBeGreaterThan(300);
 });
 
 test("Android's back button closes a sheet", async () => {

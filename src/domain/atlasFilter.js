@@ -24,38 +24,36 @@ function sortByGroup(fragrances) {
   return groups.flat();
 }
 
-/**
- * Returns the tiles to show, collected ones first and newest first, and the
- * progress of the region and family. A query finds only collected fragrances,
- * so that it cannot disclose a locked name.
- */
-export function filterAtlas(
-  fragrances,
-  collection,
-  {region, family, isCollectedOnly, query},
-) {
-  const group = fragrances.filter(
-    fragrance =>
-      (region === null || fragrance.region === region) &&
-      (family === null || fragrance.families[0] === family),
-  );
-  const hasQuery = query.trim() !== '';
-  const collected = group
+/** Returns the tiles' order: collected fragrances newest first, then the others by group. */
+export function sortAtlas(fragrances, collection) {
+  const collected = fragrances
     .filter(({id}) => collection[id])
     .sort(
       (first, second) =>
         collection[second.id].collectedAt - collection[first.id].collectedAt,
     );
-  const locked =
-    isCollectedOnly || hasQuery ? [] : group.filter(({id}) => !collection[id]);
+  const locked = sortByGroup(fragrances.filter(({id}) => !collection[id]));
+  return {collected, locked};
+}
+
+/**
+ * Returns the tiles of a `sortAtlas` result to show, and the progress of the region and
+ * family. A query finds only collected fragrances, so that it cannot disclose a locked name.
+ */
+export function filterAtlas(atlas, {region, family, isCollectedOnly, query}) {
+  const isInGroup = fragrance =>
+    (region === null || fragrance.region === region) &&
+    (family === null || fragrance.families[0] === family);
+  const collected = atlas.collected.filter(isInGroup);
+  const locked = atlas.locked.filter(isInGroup);
+  const showsLocked = !isCollectedOnly && query.trim() === '';
 
   return {
-    shownFragrances: [
-      ...searchFragrances(collected, query),
-      ...sortByGroup(locked),
-    ],
+    shownFragrances: searchFragrances(collected, query).concat(
+      showsLocked ? locked : [],
+    ),
     groupName: [region, family].filter(Boolean).join(' '),
     collectedCount: collected.length,
-    totalCount: group.length,
+    totalCount: collected.length + locked.length,
   };
 }

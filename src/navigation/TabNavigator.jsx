@@ -3,6 +3,7 @@ import {AtlasScreen} from '../screens/atlas/AtlasScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {PassportScreen} from '../screens/passport/PassportScreen';
 import {WardrobeScreen} from '../screens/wardrobe/WardrobeScreen';
+import {DeferredTab} from './DeferredTab';
 import {TabBar} from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -11,9 +12,16 @@ function renderTabBar(tabBarProps) {
   return <TabBar {...tabBarProps} />;
 }
 
+function renderTab({children}) {
+  return <DeferredTab>{children}</DeferredTab>;
+}
+
 export function TabNavigator() {
   return (
-    <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+    <Tab.Navigator
+      screenLayout={renderTab}
+      screenOptions={{headerShown: false, lazy: false}}
+      tabBar={renderTabBar}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Atlas" component={AtlasScreen} />
       <Tab.Screen name="Wardrobe" component={WardrobeScreen} />

@@ -1,4 +1,4 @@
-import {formatHex, oklch} from 'culori';
+import {formatHex, oklch, parseHex} from 'culori';
 
 const MAX_LIQUID_CHROMA = 0.15;
 const MAX_BACKDROP_CHROMA = 0.03;
@@ -8,7 +8,7 @@ const MAX_DEEP_LIGHTNESS = 0.72;
 const tonesByColor = new Map();
 
 function computeLiquidTones(color) {
-  const {l, c, h} = oklch(color);
+  const {l, c, h} = oklch(parseHex(color));
   const chroma = Math.min(c * 1.25, MAX_LIQUID_CHROMA);
   const backdropChroma = Math.min(chroma * 0.35, MAX_BACKDROP_CHROMA);
   const deepLightness = Math.min(

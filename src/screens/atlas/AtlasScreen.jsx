@@ -6,7 +6,11 @@ import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import {TabHeader} from '../../components/TabHeader';
 import {FRAGRANCES} from '../../data/catalog';
-import {DEFAULT_ATLAS_FILTER, filterAtlas} from '../../domain/atlasFilter';
+import {
+  DEFAULT_ATLAS_FILTER,
+  filterAtlas,
+  sortAtlas,
+} from '../../domain/atlasFilter';
 import {indexFragrances} from '../../domain/search';
 import {useBackButton} from '../../hooks/useBackButton';
 import {recordActivity, selectCollection} from '../../store';
@@ -23,9 +27,10 @@ export function AtlasScreen({navigation}) {
   const [filter, setFilter] = useState(DEFAULT_ATLAS_FILTER);
   const [isSearching, setIsSearching] = useState(false);
   const [hintFragrance, setHintFragrance] = useState(null);
+  const atlas = useMemo(() => sortAtlas(FRAGRANCES, collection), [collection]);
   const {shownFragrances, ...groupProgress} = useMemo(
-    () => filterAtlas(FRAGRANCES, collection, filter),
-    [collection, filter],
+    () => filterAtlas(atlas, filter),
+    [atlas, filter],
   );
 
   useEffect(() => {

@@ -53,8 +53,8 @@ export function DetailScreen({navigation, route}) {
         />
         <FragranceFacts fragrance={fragrance} />
         {match && <MatchExplanation fragrance={fragrance} match={match} />}
-        <NotesSection fragrance={fragrance} onSelectNote={setOpenNoteName} />
         <DeferredContent>
+          <NotesSection fragrance={fragrance} onSelectNote={setOpenNoteName} />
           <SeasonSection fragrance={fragrance} />
           <ShopSection fragrance={fragrance} />
           <SimilarSection

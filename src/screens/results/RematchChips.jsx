@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {AppText} from '../../components/AppText';
@@ -6,8 +7,20 @@ import {ChipButton} from '../../components/Chip';
 import {AXES, MOOD_NAMES} from '../../data/taxonomy';
 import {rematchScan} from '../../store';
 
-export function RematchChips({scan, selectedAxis}) {
+const MoodChip = memo(function MoodChip({scanId, moodAxis, label, isSelected}) {
   const dispatch = useDispatch();
+
+  return (
+    <ChipButton
+      role="radio"
+      label={label}
+      isSelected={isSelected}
+      onPress={() => dispatch(rematchScan({scanId, moodAxis}))}
+    />
+  );
+});
+
+export function RematchChips({scan, selectedAxis}) {
   const otherAxes = AXES.filter(axis => axis !== scan.moodAxis);
 
   return (
@@ -17,14 +30,14 @@ export function RematchChips({scan, selectedAxis}) {
       </AppText>
       <Carousel>
         {[scan.moodAxis, ...otherAxes].map(moodAxis => (
-          <ChipButton
+          <MoodChip
             key={moodAxis}
-            role="radio"
+            scanId={scan.id}
+            moodAxis={moodAxis}
             label={
               moodAxis === scan.moodAxis ? 'Original' : MOOD_NAMES[moodAxis]
             }
             isSelected={moodAxis === selectedAxis}
-            onPress={() => dispatch(rematchScan({scanId: scan.id, moodAxis}))}
           />
         ))}
       </Carousel>

@@ -1,8 +1,6 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {Card} from '../../components/Card';
 import {FadeIn} from '../../components/FadeIn';
-import {ListRowButton} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Screen, ScreenBody} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -12,7 +10,7 @@ import {LockedMatches} from './LockedMatches';
 import {MatchCard} from './MatchCard';
 import {RematchChips} from './RematchChips';
 import {ScanSummary} from './ScanSummary';
-import {WardrobeMatchesSheet} from './WardrobeMatchesSheet';
+import {WardrobeMatchesRow} from './WardrobeMatchesRow';
 
 const CARD_STAGGER_MS = 70;
 
@@ -22,7 +20,7 @@ export function ResultsScreen({route}) {
   const isPro = useSelector(selectIsPro);
   const {scan, moodLabel, moodAxis, matches, lockedCount, preferencesApplied} =
     useSelector(state => selectScanResults(state, scanId));
-  const [isWardrobeOpen, setIsWardrobeOpen] = useState(false);
+
   useAnnouncement(`${matches.length} matches for ${moodLabel}`);
 
   useEffect(() => {
@@ -56,21 +54,8 @@ export function ResultsScreen({route}) {
             lockedCount={lockedCount}
           />
         )}
-        <Card>
-          <ListRowButton
-            icon="hanger"
-            title="From your Wardrobe"
-            subtitle="Which of yours suits this photo?"
-            onPress={() => setIsWardrobeOpen(true)}
-          />
-        </Card>
+        <WardrobeMatchesRow scanId={scanId} />
       </ScreenBody>
-      {isWardrobeOpen && (
-        <WardrobeMatchesSheet
-          scanId={scanId}
-          onClose={() => setIsWardrobeOpen(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import {
   pressControl,
   renderHome,
 } from '../../../dev/testing/renderApp';
-import {FRAGRANCES} from '../../data/catalog';
+import {FRAGRANCES, getFragrance} from '../../data/catalog';
 
 async function renderResults(options) {
   const services = await renderHome({photoNames: ['forest'], ...options});
@@ -28,18 +28,25 @@ test('a free user sees three matches and two locked cards', async () => {
 });
 
 test('the names of locked matches are not in the view tree', async () => {
-  const {billing} = await renderResults({isPro: true});
-  const lockedNames = getMatchLabels()
+  const {storage} = await renderResults();
+  const [{matches}] = JSON.parse(storage.values['scans.v1']);
+  const lockedNames = matches
     .slice(3)
-    .map(label => label.split(' by ')[0]);
-
-  await emitEvent(() => billing.expireEntitlement());
+    .map(({fragranceId}) => getFragrance(fragranceId).name);
 
   expect(
     lockedNames.map(name =>
       screen.queryByText(name, {includeHiddenElements: true}),
     ),
   ).toEqual([null, null]);
+});
+
+test('two matches are locked again when Pro expires', async () => {
+  const {billing} = await renderResults({isPro: true});
+
+  await emitEvent(() => billing.expireEntitlement());
+
+  expect(getMatchLabels()).toHaveLength(3);
 });
 
 test('a free user has no rematch chips', async () => {
