@@ -86,12 +86,17 @@ export class AppDriver {
     await this.tapButton('Start exploring');
   }
 
-  /** From Capture. `file` is a path or a Playwright file payload. */
-  async choosePhoto(file) {
+  /** From Capture. */
+  async openLibrary() {
     await this.page
       .locator('body[data-scene-model=loaded]')
       .waitFor({state: 'attached'});
     await this.tapButton('Choose from library');
+  }
+
+  /** From Capture. `file` is a path or a Playwright file payload. */
+  async choosePhoto(file) {
+    await this.openLibrary();
     await this.page.getByLabel('Photo file').setInputFiles(file);
   }
 
