@@ -177,6 +177,8 @@ async function visitSettings(app, inspectState) {
   await app.page.keyboard.type('vanil');
   await app.getControl('checkbox', 'Vanilla').click();
   await inspectState('note-search');
+  await app.getControl('searchbox', 'Search notes').fill('zzz');
+  await inspectState('note-search-empty');
   await app.tapButton('Done');
   await inspectState('preferences');
   await app.tapButton('Done');
@@ -185,8 +187,53 @@ async function visitSettings(app, inspectState) {
     await inspectState(title.split(' ')[0].toLowerCase());
     await app.tapButton('Back');
   }
+  await app.tapButton('Licenses');
+  await app.tapButton(/^culori/);
+  await inspectState('license-sheet');
+  await app.tapButton('Close sheet');
+  await app.tapButton('Back');
   await app.tapButton('Reset progress');
   await inspectState('reset');
+  await app.tapButton('Cancel');
+  await app.tapButton('Back');
+  await app.setPanelCheckbox('Crash Settings', true);
+  // React logs the error that the boundary catches, which would fail the test.
+  await app.page.evaluate(() => (console.error = () => {}));
+  await app.tapButton('Settings');
+  await inspectState('render-error');
+}
+
+async function visitFreeLimits(app, inspectState) {
+  await app.completeOnboarding();
+  await app.scanPhoto(getSamplePath('forest'));
+  await app.saveMatches(3);
+  await app.tapButton('Back');
+  await app.scanSamples(['coffee']);
+  await app.scanPhoto(getSamplePath('sunset'));
+  await app.saveMatches(3);
+  await inspectState('paywall-wardrobe');
+  await app.tapButton('Close');
+  await app.tapButton('Back');
+  await inspectState('home-no-matches');
+  await app.tapButton(/^Scan a photo/);
+  await inspectState('paywall-quota');
+  await app.tapButton('Close');
+
+  await app.openTab('Wardrobe');
+  await scrollToCenter(app.getText('Your Wardrobe is full'));
+  await inspectState('wardrobe-full');
+  await app.openTab('Atlas');
+  await app.tiles.first().click();
+  await scrollToCenter(app.getText('Similar in your Atlas'));
+  await inspectState('detail-similar');
+  await app.tapButton('Share');
+  await inspectState('share-without-match');
+  await app.tapButton('Close');
+  await app.setPanelCheckbox('Fail storage writes', true);
+  await app.tapButton('Back');
+  await app.openTab('Home');
+  await app.tapButton('Reveal the Scent of the Day');
+  await inspectState('write-failed');
 }
 
 /** Together the tours visit every screen and state, and await `inspectState(stateName)` in each. */
@@ -195,6 +242,7 @@ export const TOURS = {
   scan: visitScan,
   game: visitGame,
   paywall: visitPaywall,
+  limits: visitFreeLimits,
   history: visitHistory,
   settings: visitSettings,
 };

@@ -4,7 +4,8 @@ import {FieldCheckbox, Select} from './fields';
 import {setFontScale} from './setFontScale';
 
 export function DeviceControls({services, onChangePhone, onRelaunch}) {
-  const {imageProcessor, network, notifier, photoPicker, storage} = services;
+  const {imageProcessor, locale, network, notifier, photoPicker, storage} =
+    services;
 
   return (
     <section>
@@ -55,6 +56,11 @@ export function DeviceControls({services, onChangePhone, onRelaunch}) {
           label="Slow photo decoding"
           service={imageProcessor}
           field="isSlow"
+        />
+        <FieldCheckbox
+          label="Crash Settings"
+          service={locale}
+          field="isFailing"
         />
       </div>
     </section>
