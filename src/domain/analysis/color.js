@@ -1,5 +1,8 @@
 import {convertRgbToLab65, formatHex, parseHex} from 'culori';
 
+/** A pixel with a lower alpha counts as transparent. */
+export const MIN_OPAQUE_ALPHA = 128;
+
 const WARMEST_HUE_RADIANS = (50 * Math.PI) / 180;
 
 /** Converts sRGB channels from 0 to 255 to CIELAB `{l, a, b}`. */

@@ -1,8 +1,7 @@
-import {convertRgbToLab} from './color';
+import {convertRgbToLab, MIN_OPAQUE_ALPHA} from './color';
 
 const SAMPLES_PER_SIDE = 96;
 const LEVELS_PER_CHANNEL = 16;
-const MIN_OPAQUE_ALPHA = 128;
 
 // Gaussian windows, in fractions of the width and height. The center is below
 // the middle, where a portrait has its torso.

@@ -1,8 +1,9 @@
+import {MIN_OPAQUE_ALPHA} from './color';
+
 export const SCENE_INPUT_SIZE = 224;
 
 const RGB_CHANNEL_COUNT = 3;
 const RGBA_CHANNEL_COUNT = 4;
-const MIN_OPAQUE_ALPHA = 128;
 const WHITE = 255;
 
 /** Returns the byte offset of the nearest source pixel for each position along one input axis. */

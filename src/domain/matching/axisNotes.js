@@ -1,6 +1,6 @@
 import {getNote} from '../../data/notes';
 import {NOTE_CLAUSES, PROPER_NOUNS} from '../../data/reasonPhrases';
-import {capitalizeSentence} from './text';
+import {capitalizeText} from '../formatting';
 
 // Between near equals, a note of the main family says more about the scent.
 const MAIN_FAMILY_BONUS = 0.15;
@@ -39,7 +39,7 @@ export function describeAxisNotes(fragrance, axes) {
   });
   const connector =
     first.subject === second.subject ? ' and' : `, and ${second.subject}`;
-  return capitalizeSentence(
+  return capitalizeText(
     `${first.subject} ${first.predicate}${connector} ${second.predicate}.`,
   );
 }

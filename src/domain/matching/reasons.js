@@ -8,8 +8,8 @@ import {getColorName} from '../analysis/colorNames';
 import {getTemperature} from '../analysis/mood';
 import {computeSalience} from '../analysis/subject';
 import {sortAxes} from '../analysis/vibeVector';
+import {capitalizeText} from '../formatting';
 import {computeSwatchSimilarities, createSwatches} from './colorOverlap';
-import {capitalizeSentence} from './text';
 
 const MAX_REASON_LENGTH = 72;
 // A swatch of less weight is background or skin, and is never named.
@@ -87,7 +87,7 @@ function formatReason({axisWords, colorName, templates}, variantIndex) {
     );
     return (isReversed ? words.reverse() : words).join(' and ');
   };
-  return capitalizeSentence(
+  return capitalizeText(
     templates[templateIndex]
       .replace('{adjectives}', joinWords('adjectives'))
       .replace('{nouns}', joinWords('nouns'))
