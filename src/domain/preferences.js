@@ -17,11 +17,21 @@ export function hasActivePreferences({priceTier, regions, avoidedNotes}) {
 
 // The lexicon decides what is a variant, because names mislead: "Suede" is a
 // leather, and "Lily of the valley" is not a lily.
-function isAvoidedNote(noteName, avoidedNotes) {
+/** Returns the note of `avoidedNotes` that `noteName` is a variant of, or null. */
+export function findAvoidedParent(noteName, avoidedNotes) {
   const {variantOf} = getNote(noteName);
+  if (variantOf === undefined) {
+    return null;
+  }
+  return avoidedNotes.includes(variantOf)
+    ? variantOf
+    : findAvoidedParent(variantOf, avoidedNotes);
+}
+
+function isAvoidedNote(noteName, avoidedNotes) {
   return (
     avoidedNotes.includes(noteName) ||
-    (variantOf !== undefined && isAvoidedNote(variantOf, avoidedNotes))
+    findAvoidedParent(noteName, avoidedNotes) !== null
   );
 }
 

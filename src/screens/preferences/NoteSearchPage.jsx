@@ -10,19 +10,28 @@ import {HeaderTextButton, ScreenHeader} from '../../components/ScreenHeader';
 import {SearchField} from '../../components/SearchField';
 import {Touchable} from '../../components/Touchable';
 import {getNote} from '../../data/notes';
+import {findAvoidedParent} from '../../domain/preferences';
 import {searchNotes} from '../../domain/search';
 import {GUTTER} from '../../theme';
 
-function NoteRow({noteName, isAvoided, onPress}) {
+function NoteRow({noteName, avoidedNotes, onPress}) {
+  const avoidedParent = findAvoidedParent(noteName, avoidedNotes);
+  const isAvoided = avoidedParent !== null || avoidedNotes.includes(noteName);
+
   return (
     <Touchable
       role="checkbox"
       aria-label={noteName}
       aria-checked={isAvoided}
+      disabled={avoidedParent !== null}
       onPress={onPress}>
       <ListRow
         title={noteName}
-        subtitle={getNote(noteName).description}
+        subtitle={
+          avoidedParent
+            ? `Included in ${avoidedParent}`
+            : getNote(noteName).description
+        }
         style={styles.gutters}>
         <RadioMark isSelected={isAvoided} />
       </ListRow>
@@ -68,7 +77,7 @@ export function NoteSearchPage({avoidedNotes, status, onToggleNote, onClose}) {
         renderItem={({item}) => (
           <NoteRow
             noteName={item}
-            isAvoided={avoidedNotes.includes(item)}
+            avoidedNotes={avoidedNotes}
             onPress={() => onToggleNote(item)}
           />
         )}

@@ -48,6 +48,16 @@ test('a note to avoid is picked by search', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a variant of an avoided note shows as avoided', async () => {
+  await renderPreferences();
+  await pressButton('Add a note');
+  await typeText('Search notes', 'vanilla');
+
+  await pressControl('checkbox', 'Vanilla');
+
+  expect(screen.getByRole('checkbox', {name: 'Bourbon vanilla'})).toBeChecked();
+});
+
 test('the note search has an empty state', async () => {
   await renderPreferences();
   await pressButton('Add a note');
