@@ -73,6 +73,19 @@ test('a toast stands above the keyboard', async () => {
   expect(screen.getByTestId('toast').props.style.bottom).toBeGreaterThan(300);
 });
 
+test("a toast stands above the Paywall's purchase button", async () => {
+  await renderHome();
+  await pressButton('Settings');
+  await pressButton(/^Free plan/);
+  fireEvent(screen.getByTestId('screen-footer'), 'layout', {
+    nativeEvent: {layout: {height: 200}},
+  });
+
+  await pressButton('Restore');
+
+  expect(screen.getByTestId('toast').props.style.bottom).toBeGreaterThan(200);
+});
+
 test("Android's back button closes a sheet", async () => {
   await renderHome();
   await pressButton('Settings');

@@ -18,6 +18,7 @@ export class ErrorBoundary extends Component {
       <Screen>
         <ScreenBody hasBottomInset>
           <EmptyState
+            isAnnounced
             title="Something went wrong"
             message="Tincture couldn't show this screen. Your Wardrobe, Atlas and streak are safe.">
             <Button

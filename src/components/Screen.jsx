@@ -50,27 +50,6 @@ export function ScreenBody({
   );
 }
 
-/** Holds a screen's sticky buttons above the home indicator. */
-export function ScreenFooter({hasBorder = false, style, children}) {
-  const {colors} = useTheme();
-  const insets = useSafeAreaInsets();
-
-  return (
-    <View
-      style={[
-        styles.footer,
-        hasBorder && styles.footerBorder,
-        {
-          borderColor: colors.border,
-          paddingBottom: Math.max(insets.bottom + 4, 12),
-        },
-        style,
-      ]}>
-      {children}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   screen: {flex: 1},
   body: {
@@ -80,6 +59,4 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     paddingBottom: GUTTER,
   },
-  footer: {gap: 10, paddingHorizontal: GUTTER, paddingTop: 12},
-  footerBorder: {borderTopWidth: 1},
 });

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: 8,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingHorizontal: 4},
   textButton: {paddingHorizontal: 8},
   trailing: {minWidth: TOUCH_TARGET},
 });

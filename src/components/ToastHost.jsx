@@ -4,7 +4,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useKeyboardHeight} from '../hooks/useKeyboardHeight';
-import {dismissToast, selectToast, undoRemoval} from '../store';
+import {
+  dismissToast,
+  selectFooterHeight,
+  selectToast,
+  undoRemoval,
+} from '../store';
 import {GUTTER, RADIUS, RAISED_SHADOW, useTheme} from '../theme';
 import {AppText} from './AppText';
 import {FadeIn} from './FadeIn';
@@ -12,8 +17,8 @@ import {TextButton} from './TextButton';
 
 const TOAST_DURATION_MS = 4000;
 const UNDO_TOAST_DURATION_MS = 8000;
-// Clears the tab bar and the sticky buttons.
-const BOTTOM_OFFSET = 84;
+const TAB_BAR_CLEARANCE = 60;
+const TOAST_MARGIN = 8;
 
 /** Draws the current toast, if there is one. */
 export function Toast() {
@@ -21,10 +26,15 @@ export function Toast() {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const footerHeight = useSelector(selectFooterHeight);
   const toast = useSelector(selectToast);
   if (!toast) {
     return null;
   }
+  const coveredHeight = Math.max(
+    footerHeight,
+    insets.bottom + Math.max(TAB_BAR_CLEARANCE, keyboardHeight),
+  );
 
   const {id, message, canUndo} = toast;
   return (
@@ -35,8 +45,7 @@ export function Toast() {
         styles.position,
         !canUndo && styles.passThrough,
         {
-          bottom:
-            insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + GUTTER),
+          bottom: coveredHeight + TOAST_MARGIN,
         },
       ]}>
       <View

@@ -7,7 +7,7 @@ export {
   scanDeleted as deleteScan,
   streakNoticeDismissed as dismissStreakNotice,
 } from './events';
-export {dismissToast, showToast} from './slices/toast';
+export {dismissToast, setFooterHeight, showToast} from './slices/toast';
 export {abandonPurchase, purchasePro, restorePurchases} from './thunks/billing';
 export {deleteTemporaryFiles} from './thunks/files';
 export {claimQuest, recordActivity, revealDailyScent} from './thunks/game';
@@ -54,6 +54,7 @@ export {
   selectWardrobeMatches,
 } from './selectors/scans';
 export {
+  selectFooterHeight,
   selectHasReadFailure,
   selectIsProfileRead,
   selectIsReady,

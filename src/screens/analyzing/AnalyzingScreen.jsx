@@ -1,7 +1,8 @@
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {Button} from '../../components/Button';
-import {Screen, ScreenBody, ScreenFooter} from '../../components/Screen';
+import {Screen, ScreenBody} from '../../components/Screen';
+import {ScreenFooter} from '../../components/ScreenFooter';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {UnreadablePhotoState} from '../../components/UnreadablePhotoState';
 import {useBackButton} from '../../hooks/useBackButton';

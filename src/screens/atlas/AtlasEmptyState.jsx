@@ -1,7 +1,10 @@
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 
 export function AtlasEmptyState({isSearching, isGroupEmpty, onClear}) {
+  const isShortScreen = useIsShortScreen();
+
   if (isSearching) {
     return (
       <EmptyState
@@ -14,6 +17,7 @@ export function AtlasEmptyState({isSearching, isGroupEmpty, onClear}) {
   }
   return (
     <EmptyState
+      icon={isShortScreen ? 'compass-outline' : undefined}
       title={
         isGroupEmpty ? 'No scents of this kind' : 'Nothing collected here yet'
       }

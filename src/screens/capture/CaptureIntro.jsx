@@ -13,7 +13,12 @@ function ExamplePhoto({illustration, style}) {
     <View
       style={[
         styles.photo,
-        {height, width: height * 0.76, borderColor: colors.onHero},
+        {
+          height,
+          width: height * 0.76,
+          borderColor: colors.onHero,
+          backgroundColor: colors.onHero,
+        },
         style,
       ]}>
       <Illustration illustration={illustration} />

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
-import {ScreenFooter} from '../../components/Screen';
+import {ScreenFooter} from '../../components/ScreenFooter';
 import {useSaveToggle} from '../../hooks/useSaveToggle';
 import {RADIUS, useTheme} from '../../theme';
 

@@ -2,14 +2,18 @@ import {FlatList} from 'react-native';
 import {CAROUSEL_PROPS} from '../../components/Carousel';
 import {FragranceTile} from '../../components/FragranceTile';
 import {Notice} from '../../components/Notice';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 
 const TILE_WIDTH = 112;
+const LARGE_TEXT_TILE_WIDTH = 196;
 
 export function FragranceCarousel({
   fragrances,
   emptyMessage,
   onSelectFragrance,
 }) {
+  const tileWidth = useIsLargeText() ? LARGE_TEXT_TILE_WIDTH : TILE_WIDTH;
+
   if (fragrances.length === 0) {
     return <Notice icon="compass-outline" message={emptyMessage} />;
   }
@@ -22,7 +26,7 @@ export function FragranceCarousel({
       renderItem={({item}) => (
         <FragranceTile
           fragrance={item}
-          width={TILE_WIDTH}
+          width={tileWidth}
           onPress={onSelectFragrance}
         />
       )}

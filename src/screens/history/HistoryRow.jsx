@@ -30,7 +30,7 @@ export const HistoryRow = memo(function HistoryRow({scan, onDelete}) {
           </AppText>
           <AppText variant="name">{scan.moodLabel}</AppText>
           {bestFragrance && (
-            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            <AppText variant="caption" color="textMuted">
               Best match: {bestFragrance.name}
             </AppText>
           )}

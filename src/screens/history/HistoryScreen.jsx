@@ -43,8 +43,8 @@ export function HistoryScreen() {
           ]}
           ListHeaderComponent={
             <AppText variant="caption" color="textMuted">
-              Your newest {MAX_SCAN_COUNT} scans stay on this phone. Opening one
-              uses no match.
+              Your newest {MAX_SCAN_COUNT} scans stay on this phone. They are
+              free to open again.
             </AppText>
           }
           renderItem={({item}) => (
@@ -55,7 +55,7 @@ export function HistoryScreen() {
       {scanIdToDelete && (
         <ConfirmSheet
           title="Delete this scan?"
-          message="Its thumbnail and matches will be deleted. Your Wardrobe and Atlas stay as they are."
+          message="This removes the scan and its matches. Your Wardrobe and Atlas stay as they are."
           confirmLabel="Delete scan"
           onConfirm={confirmDeletion}
           onClose={() => setScanIdToDelete(null)}

@@ -71,6 +71,6 @@ export function RecentScans() {
 }
 
 const styles = StyleSheet.create({
-  scan: {minWidth: THUMBNAIL_SIZE},
+  scan: {width: THUMBNAIL_SIZE},
   mood: {marginTop: 6},
 });

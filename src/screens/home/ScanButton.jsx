@@ -20,7 +20,7 @@ export function ScanButton() {
     useSelector(selectRemainingMatchCount),
     useSelector(selectIsPro),
   );
-  const subtitle = canScan ? matchesLeft : `${matchesLeft} · 1 more tomorrow`;
+  const subtitle = canScan ? matchesLeft : `${matchesLeft} until tomorrow`;
 
   return (
     <Touchable

@@ -10,6 +10,7 @@ import {Touchable} from '../../components/Touchable';
 import {ARCHETYPES} from '../../data/archetypes';
 import {formatNumber} from '../../domain/formatting';
 import {MAX_FREEZE_COUNT} from '../../domain/game/streak';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {
   selectArchetype,
   selectAtlasProgress,
@@ -20,12 +21,14 @@ import {useTheme} from '../../theme';
 import {RanksSheet} from './RanksSheet';
 
 function Statistic({label, value}) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View
       accessible
       role="img"
       aria-label={`${label}: ${value}`}
-      style={styles.statistic}>
+      style={[styles.statistic, isLargeText && styles.wideStatistic]}>
       <AppText variant="title" color="onHero">
         {value}
       </AppText>
@@ -115,4 +118,5 @@ const styles = StyleSheet.create({
   names: {flex: 1, gap: 4, marginLeft: 14},
   xp: {gap: 6},
   statistic: {flexGrow: 1, alignItems: 'center'},
+  wideStatistic: {flexBasis: '40%', paddingVertical: 4},
 });

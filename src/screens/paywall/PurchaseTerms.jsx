@@ -11,7 +11,7 @@ export function PurchaseTerms({product}) {
     <View>
       {product && (
         <AppText isCentered variant="footnote" color="textMuted">
-          {describePlan(product).terms} Tincture also works without Pro.
+          {describePlan(product).terms} Pro is optional.
         </AppText>
       )}
       <View style={styles.links}>

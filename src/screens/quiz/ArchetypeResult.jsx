@@ -10,10 +10,12 @@ import {FadeIn} from '../../components/FadeIn';
 import {FamilyChips} from '../../components/FamilyChips';
 import {Gradient} from '../../components/Gradient';
 import {ListRow} from '../../components/ListRow';
-import {Screen, ScreenBody, ScreenFooter} from '../../components/Screen';
+import {Screen, ScreenBody} from '../../components/Screen';
+import {ScreenFooter} from '../../components/ScreenFooter';
 import {ARCHETYPES} from '../../data/archetypes';
 import {STARTER_MATCH_COUNT} from '../../domain/quota';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {
   selectArchetype,
   selectIsPro,
@@ -37,7 +39,10 @@ export function ArchetypeResult({isRetake, onContinue}) {
     !isRetake && !isPro && remainingMatchCount >= STARTER_MATCH_COUNT;
   const [main, left, right] = families.map(family => FAMILY_STYLES[family]);
   const [, tint] = getBackdropGradient(main.color, isDark);
-  const bottleHeight = Math.min(height * 0.29, 250);
+  const bottleHeight = Math.min(
+    height * (useIsShortScreen() ? 0.21 : 0.29),
+    250,
+  );
   const [canContinue, setCanContinue] = useState(false);
   useAnnouncement(`Your scent archetype is ${name}`);
 

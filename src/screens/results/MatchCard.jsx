@@ -70,7 +70,7 @@ export const MatchCard = memo(function MatchCard({match}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
-  rowPicture: {width: '29%'},
+  rowPicture: {width: '29%', minWidth: 90},
   rowContent: {flex: 1},
   panel: {flexGrow: 1, paddingTop: 18},
   content: {paddingHorizontal: 12},

@@ -33,7 +33,7 @@ export function ReminderSection() {
         <SwitchRow
           icon="bell-outline"
           title="Daily reminder"
-          subtitle="Skipped on days that already count"
+          subtitle="Only if you haven't played yet"
           isOn={isEnabled}
           onChange={isOn => dispatch(setReminderEnabled(isOn))}
         />

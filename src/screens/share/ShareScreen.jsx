@@ -3,7 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Screen, ScreenBody, ScreenFooter} from '../../components/Screen';
+import {Screen, ScreenBody} from '../../components/Screen';
+import {ScreenFooter} from '../../components/ScreenFooter';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SwitchRow} from '../../components/SwitchRow';
 import {getFragrance} from '../../data/catalog';
@@ -72,6 +73,8 @@ export function ShareScreen({route}) {
             onPhotoError={handlePhotoError}
           />
         </View>
+      </ScreenBody>
+      <ScreenFooter>
         {photoUri && (
           <Card>
             <SwitchRow
@@ -86,8 +89,7 @@ export function ShareScreen({route}) {
             />
           </Card>
         )}
-      </ScreenBody>
-      <ScreenFooter>
+
         <Button
           icon="export-variant"
           label="Share card"
@@ -102,7 +104,7 @@ export function ShareScreen({route}) {
 const styles = StyleSheet.create({
   preview: {
     marginHorizontal: 8,
-    marginBottom: 10,
+
     borderRadius: RADIUS.sheet,
     overflow: 'hidden',
     boxShadow: RAISED_SHADOW,

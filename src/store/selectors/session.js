@@ -11,6 +11,8 @@ export const selectIsProfileRead = state =>
 
 export const selectToast = state => state.toast.current;
 
+export const selectFooterHeight = state => state.toast.footerHeight;
+
 export const selectToday = state => state.session.today;
 
 export const selectUtcOffsetMinutes = state => state.session.utcOffsetMinutes;

@@ -13,10 +13,18 @@ function replaceToast(state, message, canUndo) {
 
 const toastSlice = createSlice({
   name: 'toast',
-  initialState: {current: null, lastId: 0, undoableRemoval: null},
+  initialState: {
+    current: null,
+    lastId: 0,
+    undoableRemoval: null,
+    footerHeight: 0,
+  },
   reducers: {
     showToast(state, {payload: message}) {
       replaceToast(state, message, false);
+    },
+    setFooterHeight(state, {payload: height}) {
+      state.footerHeight = height;
     },
     dismissToast(state, {payload: id}) {
       if (state.current?.id === id) {
@@ -41,5 +49,5 @@ const toastSlice = createSlice({
       ),
 });
 
-export const {showToast, dismissToast} = toastSlice.actions;
+export const {showToast, dismissToast, setFooterHeight} = toastSlice.actions;
 export const toastReducer = toastSlice.reducer;
