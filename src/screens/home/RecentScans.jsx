@@ -10,17 +10,20 @@ import {Section} from '../../components/Section';
 import {TextButton} from '../../components/TextButton';
 import {Touchable} from '../../components/Touchable';
 import {formatRelativeDate} from '../../domain/formatting';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useReopenScan} from '../../hooks/useReopenScan';
 import {selectScans, selectToday} from '../../store';
 
 const RECENT_SCAN_COUNT = 4;
 const THUMBNAIL_SIZE = 132;
+const LARGE_TEXT_THUMBNAIL_SIZE = 220;
 
 export function RecentScans() {
   const navigation = useNavigation();
   const reopenScan = useReopenScan();
   const scans = useSelector(selectScans);
   const today = useSelector(selectToday);
+  const size = useIsLargeText() ? LARGE_TEXT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
 
   if (scans.length === 0) {
     return (
@@ -53,9 +56,9 @@ export function RecentScans() {
             <Touchable
               key={scan.id}
               aria-label={`Open scan: ${scan.moodLabel}, ${dateText}`}
-              style={styles.scan}
+              style={{width: size}}
               onPress={() => reopenScan(scan.id)}>
-              <ScanThumbnail scan={scan} size={THUMBNAIL_SIZE} />
+              <ScanThumbnail scan={scan} size={size} />
               <AppText variant="captionStrong" style={styles.mood}>
                 {scan.moodLabel}
               </AppText>
@@ -71,6 +74,5 @@ export function RecentScans() {
 }
 
 const styles = StyleSheet.create({
-  scan: {width: THUMBNAIL_SIZE},
   mood: {marginTop: 6},
 });

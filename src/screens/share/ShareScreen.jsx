@@ -59,7 +59,7 @@ export function ShareScreen({route}) {
   return (
     <Screen>
       <ScreenHeader isModal title="Share" />
-      <ScreenBody>
+      <ScreenBody tabIndex={0}>
         <View style={styles.preview}>
           <ShareCard
             ref={cardRef}
