@@ -10,6 +10,19 @@ import {
   renderHome,
 } from '../dev/testing/renderApp';
 
+function emitFooterLayout(height) {
+  fireEvent(screen.getByTestId('screen-footer'), 'layout', {
+    nativeEvent: {layout: {height}},
+  });
+}
+
+function getToastOffset() {
+  return screen.getByTestId('toast').props.style.bottom;
+}
+
+// AccessibilityInfo is one mock for the whole file.
+beforeEach(() => jest.clearAllMocks());
+
 test("a widget's link opens Home from any screen", async () => {
   const {linking} = await renderHome({photoNames: ['beach']});
   await pressControl('tab', 'Wardrobe');
@@ -61,7 +74,15 @@ test('the other tabs are mounted before their first visit', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a toast stands above the keyboard', async () => {
+test('the hidden tabs announce nothing to the screen reader', async () => {
+  await renderHome();
+
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).not.toHaveBeenCalled();
+});
+
+test('a toast is positioned above the keyboard', async () => {
   await renderHome();
   await pressButton('Settings');
   await pressButton('Restore purchases');
@@ -70,20 +91,30 @@ test('a toast stands above the keyboard', async () => {
     DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 300}}),
   );
 
-  expect(screen.getByTestId('toast').props.style.bottom).toBeGreaterThan(300);
+  expect(getToastOffset()).toBeGreaterThan(300);
 });
 
-test("a toast stands above the Paywall's purchase button", async () => {
+test("a toast is positioned above the Paywall's footer", async () => {
   await renderHome();
   await pressButton('Settings');
   await pressButton(/^Free plan/);
-  fireEvent(screen.getByTestId('screen-footer'), 'layout', {
-    nativeEvent: {layout: {height: 200}},
-  });
+  emitFooterLayout(200);
 
   await pressButton('Restore');
 
-  expect(screen.getByTestId('toast').props.style.bottom).toBeGreaterThan(200);
+  expect(getToastOffset()).toBeGreaterThan(200);
+});
+
+test('a toast ignores the footer of a screen without focus', async () => {
+  await renderHome();
+  await pressButton('Settings');
+  await pressButton(/^Free plan/);
+  emitFooterLayout(200);
+  await pressButton('Restore');
+
+  await pressControl('link', 'Terms');
+
+  expect(getToastOffset()).toBeLessThan(200);
 });
 
 test("Android's back button closes a sheet", async () => {
