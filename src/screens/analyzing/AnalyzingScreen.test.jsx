@@ -2,22 +2,20 @@ import {screen} from '@testing-library/react-native';
 import {SYNTHETIC_PHOTOS} from '../../../dev/fakes/syntheticPhotos';
 import {
   advanceTime,
+  emitEvent,
   pressButton,
   renderHome,
   scanPickedPhoto,
 } from '../../../dev/testing/renderApp';
+import {delayMethod} from '../../../dev/testing/serviceFailures';
 
 const FAILURE_TEXT = "Couldn't read this photo, try another";
 
 async function startSlowScan(delayMs) {
-  const {imageProcessor} = await renderHome();
-  const image = await imageProcessor.downscalePhoto(
-    SYNTHETIC_PHOTOS.beach,
-    512,
-  );
-  imageProcessor.downscalePhoto = () =>
-    new Promise(resolve => setTimeout(resolve, delayMs, image));
+  const services = await renderHome();
+  delayMethod(services.imageProcessor, 'downscalePhoto', delayMs);
   await scanPickedPhoto();
+  return services;
 }
 
 test('a running scan shows the spinner', async () => {
@@ -42,6 +40,16 @@ test('Cancel consumes no match', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('3 matches left')).toBeOnTheScreen();
+});
+
+test("Android's back button returns to Capture with the photo", async () => {
+  const {backButton} = await startSlowScan(4000);
+
+  await emitEvent(() => backButton.emitPress());
+
+  expect(
+    screen.getByRole('button', {name: 'Find my scents'}),
+  ).toBeOnTheScreen();
 });
 
 test('a failed scan returns to Capture without the photo', async () => {

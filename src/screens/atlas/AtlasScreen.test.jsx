@@ -13,8 +13,9 @@ const COLLECTED_IDS = FRAGRANCES.filter(({name}) =>
 ).map(({id}) => id);
 
 async function renderAtlas() {
-  await renderHome({savedIds: COLLECTED_IDS});
+  const services = await renderHome({savedIds: COLLECTED_IDS});
   await pressControl('tab', 'Atlas');
+  return services;
 }
 
 async function searchAtlas(query) {
@@ -102,8 +103,7 @@ test('a locked tile opens a hint', async () => {
 });
 
 test("Android's back button closes the search", async () => {
-  const {backButton} = await renderHome();
-  await pressControl('tab', 'Atlas');
+  const {backButton} = await renderAtlas();
   await pressButton('Search');
 
   await emitEvent(() => backButton.emitPress());

@@ -2,7 +2,6 @@ import {screen} from '@testing-library/react-native';
 import {
   advanceTime,
   pressButton,
-  pressControl,
   renderHome,
   scanPickedPhoto,
 } from '../../../dev/testing/renderApp';
@@ -79,10 +78,15 @@ test('a covered day reports the spent freeze', async () => {
   expect(screen.getByText(/1 freeze covered 1 missed day/)).toBeOnTheScreen();
 });
 
-test('three daily quests are listed with the time left', async () => {
+test('three daily quests are listed', async () => {
   await renderHome();
 
   expect(screen.getAllByRole('button', {name: /^Quest: /})).toHaveLength(3);
+});
+
+test('the daily quests show the time left', async () => {
+  await renderHome();
+
   expect(screen.getByText('12 h left')).toBeOnTheScreen();
 });
 
@@ -104,14 +108,22 @@ test('a celebration does not appear over Results', async () => {
   ).toBeNull();
 });
 
-test('celebrations appear one at a time after Results', async () => {
+test('only the first celebration appears after Results', async () => {
+  await renderHome();
+  await scanPickedPhoto();
+
+  await pressButton('Back');
+
+  expect(screen.getByText('First Scan')).toBeOnTheScreen();
+  expect(screen.queryByText('Level up')).toBeNull();
+});
+
+test('dismissing a celebration shows the next one', async () => {
   await renderHome();
   await scanPickedPhoto();
   await pressButton('Back');
-  expect(screen.getByText('First Scan')).toBeOnTheScreen();
-  expect(screen.queryByText('Level up')).toBeNull();
 
-  await pressControl('button', 'Dismiss celebration');
+  await pressButton('Dismiss celebration');
 
   expect(screen.getByText('You reached level 2')).toBeOnTheScreen();
 });

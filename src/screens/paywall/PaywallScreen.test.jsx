@@ -20,6 +20,13 @@ async function renderPaywall(billingFields) {
   return services;
 }
 
+async function purchaseFromLockedMatches() {
+  await renderHome({photoNames: ['night']});
+  await pressButton(/^Open scan/);
+  await pressButton('See all 5 with Pro');
+  await pressButton(TRIAL_LABEL);
+}
+
 test('nothing can be bought while the plans load', async () => {
   await renderPaywall({outcome: 'slow'});
 
@@ -68,7 +75,7 @@ test('Retry loads the plans after the store was unavailable', async () => {
 });
 
 test('a store that never answers counts as unavailable', async () => {
-  await renderPaywall({getProducts: () => new Promise(() => {})});
+  await renderPaywall({getProducts: createPendingPromise});
 
   await advanceTime(15000);
 
@@ -191,15 +198,17 @@ test('a purchase continues a blocked save', async () => {
   expect(screen.getByRole('button', {name: /^Saved /})).toBeOnTheScreen();
 });
 
-test('a purchase unlocks and collects the locked matches', async () => {
-  await renderHome({photoNames: ['night']});
-  await pressButton(/^Open scan/);
-  await pressButton('See all 5 with Pro');
-
-  await pressButton(TRIAL_LABEL);
+test('a purchase unlocks the locked matches', async () => {
+  await purchaseFromLockedMatches();
 
   expect(screen.getAllByTestId('match-card')).toHaveLength(5);
+});
+
+test('a purchase adds the unlocked matches to the Atlas', async () => {
+  await purchaseFromLockedMatches();
+
   await pressButton('Back');
   await pressControl('tab', 'Atlas');
+
   expect(screen.getByText('5/578 collected')).toBeOnTheScreen();
 });

@@ -32,6 +32,13 @@ test('selected regions add up', async () => {
   await pressControl('checkbox', 'German');
 
   expect(screen.getByText('150 of 578 fragrances can match')).toBeOnTheScreen();
+});
+
+test('an accepted choice shows no alert', async () => {
+  await renderPreferences();
+
+  await pressControl('checkbox', 'Mexican');
+
   expect(screen.queryByRole('alert')).toBeNull();
 });
 

@@ -25,6 +25,13 @@ async function answerQuestions(optionLabels) {
   }
 }
 
+async function retakeQuiz(optionLabels) {
+  await pressButton('Settings');
+  await pressButton(/^Retake the quiz/);
+  await answerQuestions(optionLabels);
+  await pressButton('Keep exploring');
+}
+
 test('Continue is disabled until an option is selected', async () => {
   await renderApp(createFakeServices());
 
@@ -57,16 +64,21 @@ test("Android's back button shows the previous question with its answer", async 
   expect(screen.getByRole('radio', {name: 'In a garden'})).toBeChecked();
 });
 
-test('a retake changes the archetype and keeps the XP', async () => {
-  await renderHome({photoNames: ['beach']});
-  await pressButton('Settings');
-  await pressButton(/^Retake the quiz/);
+test('a retake changes the archetype', async () => {
+  await renderHome();
 
-  await answerQuestions(VOYAGER_OPTIONS);
-  await pressButton('Keep exploring');
+  await retakeQuiz(VOYAGER_OPTIONS);
   await pressControl('tab', 'Passport');
 
   expect(screen.getByText('The Voyager')).toBeOnTheScreen();
+});
+
+test('a retake keeps the XP', async () => {
+  await renderHome({photoNames: ['beach']});
+
+  await retakeQuiz(VOYAGER_OPTIONS);
+  await pressControl('tab', 'Passport');
+
   expect(screen.getByText('70 XP')).toBeOnTheScreen();
 });
 

@@ -91,10 +91,7 @@ test('a cancelled reset keeps the scans', async () => {
 });
 
 test('a confirmed reset opens the quiz', async () => {
-  await renderHome({photoNames: ['beach']});
-  await pressControl('tab', 'Passport');
-  await pressControl('tab', 'Home');
-  await pressButton('Settings');
+  await renderSettings({photoNames: ['beach']});
   await pressButton('Reset progress');
 
   await pressButton('Reset everything');

@@ -32,9 +32,14 @@ function deleteItem(label) {
   );
 }
 
+test('an empty Wardrobe shows the empty state', async () => {
+  await renderWardrobe(0);
+
+  expect(screen.getByText('Save matches you love here')).toBeOnTheScreen();
+});
+
 test('the empty state leads to Capture', async () => {
   await renderWardrobe(0);
-  expect(screen.getByText('Save matches you love here')).toBeOnTheScreen();
 
   await pressButton('Scan a photo');
 
@@ -82,7 +87,7 @@ test('items above the limit stay after Pro lapses', async () => {
   expect(screen.getByText('Everything you saved stays')).toBeOnTheScreen();
 });
 
-test('an item saved from a scan keeps its score and reason after the scan is deleted', async () => {
+test('an item saved from a scan keeps its match explanation after the scan is deleted', async () => {
   await renderHome({photoNames: ['sunset']});
   await pressButton('See all scans');
   await pressButton(/^Open scan/);
