@@ -6,7 +6,7 @@ const SAMPLE_URLS = import.meta.glob('../samples/*.jpg', {
   import: 'default',
 });
 
-/** Stands in for the system's camera and photo library. */
+/** Simulates the system's camera and photo library. */
 export function PhotoDialog({photoPicker}) {
   const isOpen = useSyncExternalStore(
     photoPicker.subscribe,

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {MS_PER_DAY} from '../../../src/domain/calendar';
+import {MS_PER_DAY, MS_PER_HOUR} from '../../../src/domain/calendar';
 import {Select} from './fields';
 
 const CLOCK_STEPS = {
   'Previous day': -MS_PER_DAY,
-  '−1 h': -MS_PER_DAY / 24,
-  '+1 h': MS_PER_DAY / 24,
+  '−1 h': -MS_PER_HOUR,
+  '+1 h': MS_PER_HOUR,
   'Next day': MS_PER_DAY,
 };
 
