@@ -1,6 +1,11 @@
 import {createListenerMiddleware, isAnyOf} from '@reduxjs/toolkit';
 import {getReminderTimes} from '../domain/reminders';
-import {progressReset, scanCompleted, scanDeleted} from './events';
+import {
+  progressReset,
+  reminderChanged,
+  scanCompleted,
+  scanDeleted,
+} from './events';
 import {ignoreError, withTimeout} from './promises';
 import {selectReminderPlan, selectWidgetSnapshot} from './selectors/device';
 import {selectAreSlicesRead, selectIsReady} from './selectors/session';
@@ -75,8 +80,7 @@ function createReminderListener({clock, notifier}) {
     // Without the streak, today may already count, so only a new setting replaces the schedule.
     predicate: (action, state, previousState) =>
       hasPlanChanged(action, state, previousState) &&
-      (selectAreSlicesRead(state, ['streak']) ||
-        state.settings.reminder !== previousState.settings.reminder),
+      (selectAreSlicesRead(state, ['streak']) || reminderChanged.match(action)),
     effect: (_, {getState}) => {
       const plan = selectReminderPlan(getState());
       writeTimes(plan ? getTimes(plan) : []);

@@ -21,10 +21,13 @@ export function ignoreError() {}
 /** Calls `startTask` unless the Map `pendingTasks` holds a task for `key`, and returns the task's promise. */
 export function deduplicateTask(pendingTasks, key, startTask) {
   if (!pendingTasks.has(key)) {
-    pendingTasks.set(
-      key,
-      startTask().finally(() => pendingTasks.delete(key)),
-    );
+    const task = startTask().finally(() => {
+      // A newer task can hold the key, if this one was removed early.
+      if (pendingTasks.get(key) === task) {
+        pendingTasks.delete(key);
+      }
+    });
+    pendingTasks.set(key, task);
   }
   return pendingTasks.get(key);
 }

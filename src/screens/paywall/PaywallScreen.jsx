@@ -62,7 +62,6 @@ export function PaywallScreen({navigation, route}) {
   const isPurchasing = purchaseStatus === 'purchasing';
   useBlockedAction(navigation, route.params);
   useAnnouncement(purchaseStatus === 'pending' && PENDING_TITLE);
-
   useEffect(() => () => dispatch(abandonPurchase()), [dispatch]);
 
   async function purchaseProduct() {

@@ -89,7 +89,6 @@ export function ShareScreen({route}) {
             />
           </Card>
         )}
-
         <Button
           icon="export-variant"
           label="Share card"

@@ -5,7 +5,12 @@ import {
 } from '../../../dev/testing/serviceFailures';
 import {launchStore} from '../../../dev/testing/StoreDriver';
 import {PRODUCT_IDS} from '../../data/plans';
-import {restorePurchases, selectIsPro, selectToast} from '../index';
+import {
+  abandonPurchase,
+  restorePurchases,
+  selectIsPro,
+  selectToast,
+} from '../index';
 import {ENTITLEMENT_TIMEOUT_MS} from '../thunks/billing';
 
 const YEARLY_ENTITLEMENT = {productId: PRODUCT_IDS.yearly, expiresAt: null};
@@ -120,3 +125,32 @@ describe.each(SERVICE_FAILURES)(
     });
   },
 );
+
+describe('an abandoned purchase', () => {
+  function startAndAbandonPurchase(outcome) {
+    billing.outcome = outcome;
+    delayMethod(billing, 'purchase', 1000);
+    app.purchasePro();
+    app.dispatch(abandonPurchase());
+  }
+
+  test('shows no toast when it fails', async () => {
+    startAndAbandonPurchase('error');
+    await app.advanceTime(1000);
+    expect(app.select(selectToast)).toBeNull();
+  });
+
+  test('grants Pro when it succeeds', async () => {
+    startAndAbandonPurchase('succeed');
+    await app.advanceTime(1000);
+    expect(app.select(selectIsPro)).toBe(true);
+  });
+
+  test('does not end the deduplication of a newer one', async () => {
+    startAndAbandonPurchase('error');
+    await app.advanceTime(500);
+    const newerPurchase = app.purchasePro();
+    await app.advanceTime(500);
+    expect(app.purchasePro()).toBe(newerPurchase);
+  });
+});

@@ -49,17 +49,23 @@ async function runPurchase(dispatch, billing, productId) {
     }
     return status;
   } catch {
-    dispatch(showToast(PURCHASE_FAILURE_MESSAGE));
     return 'failed';
   }
 }
 
 /** Resolves 'purchased', 'pending', 'cancelled' or 'failed'. */
 export function purchasePro(productId) {
-  return (dispatch, getState, {services, runtime}) =>
-    deduplicateTask(runtime.pendingTasks, 'purchase', () =>
-      runPurchase(dispatch, services.billing, productId),
-    );
+  return (dispatch, getState, {services, runtime: {pendingTasks}}) => {
+    const task = deduplicateTask(pendingTasks, 'purchase', async () => {
+      const status = await runPurchase(dispatch, services.billing, productId);
+      const isAbandoned = pendingTasks.get('purchase') !== task;
+      if (status === 'failed' && !isAbandoned) {
+        dispatch(showToast(PURCHASE_FAILURE_MESSAGE));
+      }
+      return status;
+    });
+    return task;
+  };
 }
 
 /** Lets a new purchase start although the app store has not answered the last one. */
