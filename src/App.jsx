@@ -8,6 +8,7 @@ import {
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Provider} from 'react-redux';
 import {ErrorBoundary} from './components/ErrorBoundary';
+import {ErrorScreen} from './components/ErrorScreen';
 import {StorageBannerLayout} from './components/StorageBannerLayout';
 import {ToastHost} from './components/ToastHost';
 import {ReduceMotionContext} from './hooks/useMotion';
@@ -29,6 +30,10 @@ function useReduceMotionSetting() {
   }, []);
 
   return isEnabled;
+}
+
+function renderErrorScreen(retry) {
+  return <ErrorScreen retryLabel="Back to Home" onRetry={retry} />;
 }
 
 /** The entry point supplies `services` and the safe-area context. */
@@ -54,7 +59,7 @@ export function App({services}) {
               <StatusBar
                 barStyle={theme.isDark ? 'light-content' : 'dark-content'}
               />
-              <ErrorBoundary>
+              <ErrorBoundary renderFallback={renderErrorScreen}>
                 <StorageBannerLayout>
                   <RootNavigator />
                 </StorageBannerLayout>

@@ -9,6 +9,7 @@ import {
   renderApp,
   renderHome,
 } from '../dev/testing/renderApp';
+import * as formatting from './domain/formatting';
 
 function emitFooterLayout(height) {
   fireEvent(screen.getByTestId('screen-footer'), 'layout', {
@@ -150,4 +151,36 @@ test("a widget's link closes an open sheet", async () => {
   expect(
     screen.queryByTestId('bottom-sheet', {includeHiddenElements: true}),
   ).toBeNull();
+});
+
+describe('a render error in the Passport tab', () => {
+  let formatNumber;
+  let consoleError;
+
+  beforeEach(async () => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation();
+    formatNumber = jest.spyOn(formatting, 'formatNumber');
+    formatNumber.mockImplementation(() => {
+      throw new Error('Injected failure');
+    });
+    await renderHome();
+  });
+
+  afterEach(() => {
+    formatNumber.mockRestore();
+    consoleError.mockRestore();
+  });
+
+  test('does not block Home', () => {
+    expect(screen.getByText('3 matches left')).toBeOnTheScreen();
+  });
+
+  test('can be retried in that tab', async () => {
+    await pressControl('tab', 'Passport');
+    formatNumber.mockRestore();
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Scent Novice')).toBeOnTheScreen();
+  });
 });

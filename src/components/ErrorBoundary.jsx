@@ -1,8 +1,6 @@
 import {Component} from 'react';
-import {Button} from './Button';
-import {EmptyState} from './EmptyState';
-import {Screen, ScreenBody} from './Screen';
 
+/** After a render error, shows `renderFallback(retry)` in place of `children`. */
 export class ErrorBoundary extends Component {
   state = {hasError: false};
 
@@ -11,23 +9,9 @@ export class ErrorBoundary extends Component {
   }
 
   render() {
-    if (!this.state.hasError) {
-      return this.props.children;
-    }
-    return (
-      <Screen>
-        <ScreenBody hasBottomInset>
-          <EmptyState
-            isAnnounced
-            title="Something went wrong"
-            message="Tincture couldn't show this screen. Your Wardrobe, Atlas and streak are safe.">
-            <Button
-              label="Back to Home"
-              onPress={() => this.setState({hasError: false})}
-            />
-          </EmptyState>
-        </ScreenBody>
-      </Screen>
-    );
+    const {children, renderFallback} = this.props;
+    return this.state.hasError
+      ? renderFallback(() => this.setState({hasError: false}))
+      : children;
   }
 }

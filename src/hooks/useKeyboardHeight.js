@@ -1,8 +1,10 @@
 import {useEffect, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, Platform} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-/** Returns 0 while the keyboard is hidden. */
+/** Returns the keyboard's height above the bottom inset, or 0 while it is hidden. */
 export function useKeyboardHeight() {
+  const insets = useSafeAreaInsets();
   const [keyboardHeight, setKeyboardHeight] = useState(0);
 
   useEffect(() => {
@@ -15,5 +17,8 @@ export function useKeyboardHeight() {
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
 
-  return keyboardHeight;
+  // Only iOS includes the inset in the height that it reports.
+  return Platform.OS === 'ios'
+    ? Math.max(keyboardHeight - insets.bottom, 0)
+    : keyboardHeight;
 }
