@@ -10,6 +10,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {FragranceTile, getTileHeight} from '../../components/FragranceTile';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
+import {useListWindow} from '../../hooks/useListWindow';
 import {selectToday} from '../../store';
 import {GUTTER} from '../../theme';
 
@@ -34,6 +35,7 @@ export function AtlasGrid({
   const {width} = useSafeAreaFrame();
   const {fontScale} = useWindowDimensions();
   const [headerHeight, setHeaderHeight] = useState(0);
+  const windowProps = useListWindow(WINDOW_SIZE);
   const columnCount = useIsLargeText() ? 2 : 3;
   const tileWidth = Math.floor(
     (width - 2 * GUTTER - (columnCount - 1) * COLUMN_GAP) / columnCount,
@@ -74,7 +76,7 @@ export function AtlasGrid({
       })}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={INITIAL_ROW_COUNT}
-      windowSize={WINDOW_SIZE}
+      {...windowProps}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View

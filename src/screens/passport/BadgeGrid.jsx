@@ -6,6 +6,7 @@ import {Medallion} from '../../components/Medallion';
 import {Section} from '../../components/Section';
 import {Touchable} from '../../components/Touchable';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
+import {useListWindow} from '../../hooks/useListWindow';
 import {selectBadges} from '../../store';
 import {GUTTER} from '../../theme';
 import {BadgeSheet} from './BadgeSheet';
@@ -39,6 +40,7 @@ const BadgeTile = memo(function BadgeTile({badge, columnCount, onPress}) {
 export function BadgeGrid({children}) {
   const badges = useSelector(selectBadges);
   const [openBadge, setOpenBadge] = useState(null);
+  const windowProps = useListWindow(3);
   const columnCount = useIsLargeText() ? 2 : 4;
   const earnedBadges = badges.filter(badge => badge.earnedDate !== null);
   const lockedBadges = badges.filter(badge => badge.earnedDate === null);
@@ -51,7 +53,7 @@ export function BadgeGrid({children}) {
         numColumns={columnCount}
         initialNumToRender={1}
         maxToRenderPerBatch={2}
-        windowSize={3}
+        {...windowProps}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>

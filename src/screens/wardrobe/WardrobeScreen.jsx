@@ -5,6 +5,7 @@ import {ScanInvitation} from '../../components/ScanInvitation';
 import {Screen, ScreenBody} from '../../components/Screen';
 import {TabHeader} from '../../components/TabHeader';
 import {useFocusActivity} from '../../hooks/useFocusActivity';
+import {useListWindow} from '../../hooks/useListWindow';
 import {
   FREE_WARDROBE_LIMIT,
   selectIsPro,
@@ -22,6 +23,7 @@ export function WardrobeScreen() {
   const {colors} = useTheme();
   const items = useSelector(selectWardrobeItems);
   const isPro = useSelector(selectIsPro);
+  const windowProps = useListWindow(3);
   useFocusActivity('viewWardrobe');
 
   return (
@@ -53,7 +55,7 @@ export function WardrobeScreen() {
           renderItem={renderRow}
           initialNumToRender={5}
           maxToRenderPerBatch={4}
-          windowSize={3}
+          {...windowProps}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
             <AppText color="textMuted">

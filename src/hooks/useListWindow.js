@@ -1,0 +1,17 @@
+import {useState} from 'react';
+
+// Window sizes are in screen heights. This one mounts about a row beyond the screen.
+const TOP_WINDOW_SIZE = 1.3;
+
+/**
+ * Returns FlatList props that mount few off-screen rows while the list is at its top,
+ * where a tab opens and a filter changes, and `scrolledWindowSize` once it scrolls.
+ */
+export function useListWindow(scrolledWindowSize) {
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  return {
+    windowSize: isScrolled ? scrolledWindowSize : TOP_WINDOW_SIZE,
+    onScroll: ({nativeEvent}) => setIsScrolled(nativeEvent.contentOffset.y > 0),
+  };
+}
