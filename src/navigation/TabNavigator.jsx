@@ -5,6 +5,7 @@ import {PassportScreen} from '../screens/passport/PassportScreen';
 import {WardrobeScreen} from '../screens/wardrobe/WardrobeScreen';
 import {DeferredTab} from './DeferredTab';
 import {TabBar} from './TabBar';
+import {TabStoreProvider} from './TabStoreProvider';
 
 const Tab = createBottomTabNavigator();
 
@@ -13,7 +14,11 @@ function renderTabBar(tabBarProps) {
 }
 
 function renderTab({children}) {
-  return <DeferredTab>{children}</DeferredTab>;
+  return (
+    <TabStoreProvider>
+      <DeferredTab>{children}</DeferredTab>
+    </TabStoreProvider>
+  );
 }
 
 export function TabNavigator() {
