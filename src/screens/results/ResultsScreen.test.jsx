@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {
   doubleTapButton,
   emitEvent,
@@ -7,6 +7,7 @@ import {
   renderHome,
 } from '../../../dev/testing/renderApp';
 import {FRAGRANCES, getFragrance} from '../../data/catalog';
+import {ResultsScreen} from './ResultsScreen';
 
 async function renderResults(options) {
   const services = await renderHome({photoNames: ['forest'], ...options});
@@ -37,6 +38,23 @@ test('the names of locked matches are not in the view tree', async () => {
   expect(
     lockedNames.map(name =>
       screen.queryByText(name, {includeHiddenElements: true}),
+    ),
+  ).toEqual([null, null]);
+});
+
+test('Results hides the names of the locked matches when Pro expires', async () => {
+  const {billing} = await renderResults({isPro: true});
+  const lockedNames = getMatchLabels()
+    .slice(3)
+    .map(label => label.split(' by ')[0]);
+
+  await emitEvent(() => billing.expireEntitlement());
+
+  // Only Results is searched: the Atlas tab lists them, because Pro collected them.
+  const results = within(screen.UNSAFE_getByType(ResultsScreen));
+  expect(
+    lockedNames.map(name =>
+      results.queryByText(name, {includeHiddenElements: true}),
     ),
   ).toEqual([null, null]);
 });

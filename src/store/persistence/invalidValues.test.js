@@ -37,7 +37,9 @@ describe.each([
     });
 
     test('leaves the other keys intact', () => {
-      expect(app.state).toMatchObject(getVersion1SlicesExcept(key));
+      expect(app.state).toEqual(
+        expect.objectContaining(getVersion1SlicesExcept(key)),
+      );
     });
   });
 });

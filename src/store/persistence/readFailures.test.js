@@ -66,7 +66,9 @@ describe.each(SERVICE_FAILURES)('a read that %s', (_, createFailure) => {
 
     test('leaves the other keys intact', async () => {
       const app = await launchWithUnreadableKey(key, createFailure);
-      expect(app.state).toMatchObject(getVersion1SlicesExcept(key));
+      expect(app.state).toEqual(
+        expect.objectContaining(getVersion1SlicesExcept(key)),
+      );
     });
 
     test('keeps the key from being overwritten', async () => {
