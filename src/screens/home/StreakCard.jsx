@@ -99,7 +99,7 @@ export function StreakCard() {
       </View>
       {current === 0 && (
         <AppText variant="caption" color="textMuted">
-          Reveal today's scent or scan a photo to start a streak.
+          Reveal today's scent or scan a photo to start one.
         </AppText>
       )}
     </Card>
