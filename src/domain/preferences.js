@@ -15,9 +15,10 @@ export function hasActivePreferences({priceTier, regions, avoidedNotes}) {
   return priceTier !== null || regions.length > 0 || avoidedNotes.length > 0;
 }
 
-// The lexicon decides what is a variant, because names mislead: "Suede" is a
-// leather, and "Lily of the valley" is not a lily.
-/** Returns the note of `avoidedNotes` that `noteName` is a variant of, or null. */
+/**
+ * Returns the note of `avoidedNotes` that `noteName` is a variant of, or null. The lexicon decides,
+ * because names mislead: "Suede" is a leather, and "Lily of the valley" is not a lily.
+ */
 export function findAvoidedParent(noteName, avoidedNotes) {
   const {variantOf} = getNote(noteName);
   if (variantOf === undefined) {
@@ -28,7 +29,7 @@ export function findAvoidedParent(noteName, avoidedNotes) {
     : findAvoidedParent(variantOf, avoidedNotes);
 }
 
-function isAvoidedNote(noteName, avoidedNotes) {
+export function isAvoidedNote(noteName, avoidedNotes) {
   return (
     avoidedNotes.includes(noteName) ||
     findAvoidedParent(noteName, avoidedNotes) !== null

@@ -10,13 +10,13 @@ import {HeaderTextButton, ScreenHeader} from '../../components/ScreenHeader';
 import {SearchField} from '../../components/SearchField';
 import {Touchable} from '../../components/Touchable';
 import {getNote} from '../../data/notes';
-import {findAvoidedParent} from '../../domain/preferences';
+import {findAvoidedParent, isAvoidedNote} from '../../domain/preferences';
 import {searchNotes} from '../../domain/search';
 import {GUTTER} from '../../theme';
 
 function NoteRow({noteName, avoidedNotes, onPress}) {
   const avoidedParent = findAvoidedParent(noteName, avoidedNotes);
-  const isAvoided = avoidedParent !== null || avoidedNotes.includes(noteName);
+  const isAvoided = isAvoidedNote(noteName, avoidedNotes);
 
   return (
     <Touchable
