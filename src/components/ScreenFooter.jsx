@@ -15,6 +15,9 @@ export function ScreenFooter({hasBorder = false, style, children}) {
 
   useFocusEffect(
     useCallback(() => {
+      if (height === 0) {
+        return undefined;
+      }
       dispatch(setFooterHeight(height));
       return () => dispatch(setFooterHeight(0));
     }, [dispatch, height]),
