@@ -44,9 +44,7 @@ export function Toast() {
       style={[
         styles.position,
         !canUndo && styles.passThrough,
-        {
-          bottom: coveredHeight + TOAST_MARGIN,
-        },
+        {bottom: coveredHeight + TOAST_MARGIN},
       ]}>
       <View
         role="alert"

@@ -46,11 +46,11 @@ export function filterAtlas(atlas, {region, family, isCollectedOnly, query}) {
     (family === null || fragrance.families[0] === family);
   const collected = atlas.collected.filter(isInGroup);
   const locked = atlas.locked.filter(isInGroup);
-  const showsLocked = !isCollectedOnly && query.trim() === '';
+  const areLockedShown = !isCollectedOnly && query.trim() === '';
 
   return {
     shownFragrances: searchFragrances(collected, query).concat(
-      showsLocked ? locked : [],
+      areLockedShown ? locked : [],
     ),
     groupName: [region, family].filter(Boolean).join(' '),
     collectedCount: collected.length,

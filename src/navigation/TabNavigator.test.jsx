@@ -5,7 +5,7 @@ import {
   renderHome,
 } from '../../dev/testing/renderApp';
 
-const HIDDEN = {includeHiddenElements: true};
+const HIDDEN_QUERY_OPTIONS = {includeHiddenElements: true};
 
 /** Saves a match from Results, while the Wardrobe tab is hidden. No time passes afterwards. */
 async function saveFromResults() {
@@ -18,7 +18,9 @@ async function saveFromResults() {
 test('a hidden tab does not render in the tap that changes its data', async () => {
   await saveFromResults();
 
-  expect(screen.queryByTestId('wardrobe-item', HIDDEN)).toBeNull();
+  expect(
+    screen.queryByTestId('wardrobe-item', HIDDEN_QUERY_OPTIONS),
+  ).toBeNull();
 });
 
 test('a hidden tab renders a change after a delay', async () => {
@@ -26,7 +28,9 @@ test('a hidden tab renders a change after a delay', async () => {
 
   await advanceTime();
 
-  expect(screen.getByTestId('wardrobe-item', HIDDEN)).toBeOnTheScreen();
+  expect(
+    screen.getByTestId('wardrobe-item', HIDDEN_QUERY_OPTIONS),
+  ).toBeOnTheScreen();
 });
 
 test('a tab renders a delayed change as soon as it gains focus', async () => {

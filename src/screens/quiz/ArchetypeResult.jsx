@@ -31,6 +31,7 @@ import {
 export function ArchetypeResult({isRetake, onContinue}) {
   const {colors, isDark} = useTheme();
   const {height} = useSafeAreaFrame();
+  const isShortScreen = useIsShortScreen();
   const {name, description, families} =
     ARCHETYPES[useSelector(selectArchetype)];
   const isPro = useSelector(selectIsPro);
@@ -39,10 +40,7 @@ export function ArchetypeResult({isRetake, onContinue}) {
     !isRetake && !isPro && remainingMatchCount >= STARTER_MATCH_COUNT;
   const [main, left, right] = families.map(family => FAMILY_STYLES[family]);
   const [, tint] = getBackdropGradient(main.color, isDark);
-  const bottleHeight = Math.min(
-    height * (useIsShortScreen() ? 0.21 : 0.29),
-    250,
-  );
+  const bottleHeight = Math.min(height * (isShortScreen ? 0.21 : 0.29), 250);
   const [canContinue, setCanContinue] = useState(false);
   useAnnouncement(`Your scent archetype is ${name}`);
 

@@ -103,7 +103,6 @@ export function ShareScreen({route}) {
 const styles = StyleSheet.create({
   preview: {
     marginHorizontal: 8,
-
     borderRadius: RADIUS.sheet,
     overflow: 'hidden',
     boxShadow: RAISED_SHADOW,
