@@ -2,17 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useServices} from './useServices';
 
-/**
- * While `isEnabled` and the screen has focus, Android's back button calls `onPress` in place
- * of leaving. The edge swipe of iOS can only leave, so it is off meanwhile.
- */
+/** While `isEnabled` and the screen has focus, Android's back button calls `onPress` in place of leaving. */
 export function useBackButton(isEnabled, onPress) {
   const navigation = useNavigation();
   const {backButton} = useServices();
-
-  useEffect(() => {
-    navigation.setOptions({gestureEnabled: !isEnabled});
-  }, [isEnabled, navigation]);
 
   useEffect(() => {
     if (!isEnabled) {

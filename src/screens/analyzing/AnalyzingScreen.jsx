@@ -5,7 +5,7 @@ import {Screen, ScreenBody} from '../../components/Screen';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {UnreadablePhotoState} from '../../components/UnreadablePhotoState';
-import {useBackButton} from '../../hooks/useBackButton';
+import {useBackOverride} from '../../hooks/useBackOverride';
 import {scanPhoto} from '../../store';
 import {ScanProgress} from './ScanProgress';
 
@@ -46,7 +46,7 @@ export function AnalyzingScreen({navigation, route}) {
     navigation.popTo('Capture', {photo: hasFailed ? undefined : photo});
   }
 
-  useBackButton(true, returnToCapture);
+  useBackOverride(true, returnToCapture);
 
   return (
     <Screen>

@@ -12,7 +12,7 @@ import {
   DEFAULT_PREFERENCES,
   hasActivePreferences,
 } from '../../domain/preferences';
-import {useBackButton} from '../../hooks/useBackButton';
+import {useBackOverride} from '../../hooks/useBackOverride';
 import {useGoBack} from '../../hooks/useGoBack';
 import {CandidateCount} from './CandidateCount';
 import {NoteSearchPage} from './NoteSearchPage';
@@ -38,7 +38,7 @@ export function PreferencesScreen() {
   );
   const toggleNote = noteName => toggleListValue('avoidedNotes', noteName);
   const closeSearch = () => setIsSearching(false);
-  useBackButton(isSearching, closeSearch);
+  useBackOverride(isSearching, closeSearch);
 
   if (isSearching) {
     return (

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {QUIZ_QUESTIONS} from '../../data/quiz';
-import {useBackButton} from '../../hooks/useBackButton';
+import {useBackOverride} from '../../hooks/useBackOverride';
 import {completeQuiz, selectQuizAnswers} from '../../store';
 import {ArchetypeResult} from './ArchetypeResult';
 import {QuestionPage} from './QuestionPage';
@@ -39,7 +39,7 @@ export function QuizScreen({navigation, route}) {
     }
   }
 
-  useBackButton(questionIndex > 0 && !isFinished, showPreviousPage);
+  useBackOverride(questionIndex > 0 && !isFinished, showPreviousPage);
 
   if (isFinished) {
     return (
