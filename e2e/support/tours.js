@@ -10,6 +10,13 @@ async function createBlankPhoto() {
   return {name: 'blank.jpg', mimeType: 'image/jpeg', buffer};
 }
 
+/** React logs each error that a boundary catches, which would fail the test. */
+async function muteConsoleErrors(page) {
+  await page.evaluate(() => {
+    console.error = () => {};
+  });
+}
+
 function scrollToCenter(locator) {
   return locator.evaluate(element => element.scrollIntoView({block: 'center'}));
 }
@@ -197,10 +204,21 @@ async function visitSettings(app, inspectState) {
   await app.tapButton('Cancel');
   await app.tapButton('Back');
   await app.setPanelCheckbox('Crash Settings', true);
-  // React logs the error that the boundary catches, which would fail the test.
-  await app.page.evaluate(() => (console.error = () => {}));
+  await muteConsoleErrors(app.page);
   await app.tapButton('Settings');
   await inspectState('render-error');
+}
+
+async function visitTabError(app, inspectState) {
+  await muteConsoleErrors(app.page);
+  // Passport formats its XP with this method.
+  await app.page.evaluate(() => {
+    Object.assign(Number.prototype, {toLocaleString: undefined});
+  });
+  await app.completeOnboarding();
+  await app.openTab('Passport');
+  await app.getText('Something went wrong').waitFor();
+  await inspectState('tab-render-error');
 }
 
 async function visitFreeLimits(app, inspectState) {
@@ -245,4 +263,5 @@ export const TOURS = {
   limits: visitFreeLimits,
   history: visitHistory,
   settings: visitSettings,
+  tabError: visitTabError,
 };
