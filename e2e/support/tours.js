@@ -210,13 +210,14 @@ async function visitSettings(app, inspectState) {
 }
 
 async function visitTabError(app, inspectState) {
+  await app.completeOnboarding();
+  await app.openTab('Passport');
   await muteConsoleErrors(app.page);
-  // Passport formats its XP with this method.
+  // The rank card formats its XP with this method, and renders again on a tap.
   await app.page.evaluate(() => {
     Object.assign(Number.prototype, {toLocaleString: undefined});
   });
-  await app.completeOnboarding();
-  await app.openTab('Passport');
+  await app.tapButton(/See all ranks/);
   await app.getText('Something went wrong').waitFor();
   await inspectState('tab-render-error');
 }
