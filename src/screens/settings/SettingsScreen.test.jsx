@@ -91,7 +91,10 @@ test('a cancelled reset keeps the scans', async () => {
 });
 
 test('a confirmed reset opens the quiz', async () => {
-  await renderSettings({photoNames: ['beach']});
+  await renderHome({photoNames: ['beach']});
+  await pressControl('tab', 'Passport');
+  await pressControl('tab', 'Home');
+  await pressButton('Settings');
   await pressButton('Reset progress');
 
   await pressButton('Reset everything');
