@@ -10,6 +10,7 @@ import {ignoreError, withTimeout} from './promises';
 import {selectReminderPlan, selectWidgetSnapshot} from './selectors/device';
 import {selectAreSlicesRead, selectIsReady} from './selectors/session';
 import {appActivated} from './slices/session';
+import {deleteUnusedThumbnails} from './thunks/files';
 
 export const SYNC_TIMEOUT_MS = 10000;
 
@@ -88,16 +89,14 @@ function createReminderListener({clock, notifier}) {
   };
 }
 
-function createThumbnailListener({thumbnailStore}) {
+function createThumbnailListener() {
   return {
     matcher: isAnyOf(scanCompleted, scanDeleted, progressReset),
-    effect: (_, {getOriginalState, getState}) => {
-      const keptIds = new Set(getState().scans.map(scan => scan.id));
-      for (const {id, thumbnailPath} of getOriginalState().scans) {
-        if (thumbnailPath !== null && !keptIds.has(id)) {
-          thumbnailStore.deleteThumbnail(thumbnailPath).catch(ignoreError);
-        }
-      }
+    effect: (_, {dispatch, getOriginalState}) => {
+      const fileNames = getOriginalState()
+        .scans.map(scan => scan.thumbnailPath)
+        .filter(fileName => fileName !== null);
+      dispatch(deleteUnusedThumbnails(fileNames));
     },
   };
 }
@@ -107,6 +106,6 @@ export function createListeners(services) {
   const listeners = createListenerMiddleware();
   listeners.startListening(createWidgetListener(services));
   listeners.startListening(createReminderListener(services));
-  listeners.startListening(createThumbnailListener(services));
+  listeners.startListening(createThumbnailListener());
   return listeners;
 }
