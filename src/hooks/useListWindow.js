@@ -1,13 +1,14 @@
 import {useState} from 'react';
 
-// Window sizes are in screen heights. This one mounts about a row beyond the screen.
+// In screen heights. The first mounts about a row beyond the screen.
 const TOP_WINDOW_SIZE = 1.3;
+const SCROLLED_WINDOW_SIZE = 3;
 
 /**
  * Returns FlatList props that mount few off-screen rows while the list is at its top,
  * where a tab opens and a filter changes, and `scrolledWindowSize` once it scrolls.
  */
-export function useListWindow(scrolledWindowSize) {
+export function useListWindow(scrolledWindowSize = SCROLLED_WINDOW_SIZE) {
   const [isScrolled, setIsScrolled] = useState(false);
 
   return {

@@ -40,7 +40,7 @@ const BadgeTile = memo(function BadgeTile({badge, columnCount, onPress}) {
 export function BadgeGrid({children}) {
   const badges = useSelector(selectBadges);
   const [openBadge, setOpenBadge] = useState(null);
-  const windowProps = useListWindow(3);
+  const windowProps = useListWindow();
   const columnCount = useIsLargeText() ? 2 : 4;
   const earnedBadges = badges.filter(badge => badge.earnedDate !== null);
   const lockedBadges = badges.filter(badge => badge.earnedDate === null);

@@ -23,7 +23,7 @@ export function WardrobeScreen() {
   const {colors} = useTheme();
   const items = useSelector(selectWardrobeItems);
   const isPro = useSelector(selectIsPro);
-  const windowProps = useListWindow(3);
+  const windowProps = useListWindow();
   useFocusActivity('viewWardrobe');
 
   return (
